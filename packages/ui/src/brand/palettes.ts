@@ -1,0 +1,61 @@
+export const lightPalette = {
+  primary: '#0B4550',
+  primaryEdge: '#06292F',
+  onPrimary: '#FFFFFF',
+  primaryTint: '#E5F2F3',
+  background: '#F8F8F6',
+  surface: '#FFFFFF',
+  text: '#1B1A18',
+  textSecondary: '#67615C',
+  divider: '#E6E4E0',
+  outline: '#8B8681',
+  neutralTint: '#EFEEEB',
+  done: '#04704F',
+  doneTint: '#E2F6EC',
+  due: '#9A4A07',
+  dueTint: '#FDF1DC',
+  missed: '#B42318',
+  missedTint: '#FDEAE7',
+  ripple: '#0B45501F',
+  shadow: '#0B455014',
+  backdrop: '#0E171980',
+
+  // The colors below are the same in both themes.
+  chartDone: '#14A378',
+  chartMissed: '#E0483B',
+  brand: '#0B4550',
+  brandTrack: '#2D616A',
+  onBrand: '#FFFFFF',
+  onBrandSecondary: '#BFD9DC',
+  /** For use on `brand` and over the camera only. */
+  accent: '#2DD4B0',
+  black: '#000000',
+  white: '#FFFFFF',
+};
+
+export type Palette = typeof lightPalette;
+export type ColorName = keyof Palette;
+
+export const darkPalette: Palette = {
+  ...lightPalette,
+  primary: '#5FD9C4',
+  primaryEdge: '#2FA894',
+  onPrimary: '#06292F',
+  primaryTint: '#173A3E',
+  background: '#0E1719',
+  surface: '#172326',
+  text: '#EEF3F2',
+  textSecondary: '#A3B1B2',
+  divider: '#2A393C',
+  outline: '#74868A',
+  neutralTint: '#223033',
+  done: '#5EDBA4',
+  doneTint: '#12362A',
+  due: '#F5BE6B',
+  dueTint: '#3B2C12',
+  missed: '#FF9C92',
+  missedTint: '#44201D',
+  ripple: '#5FD9C429',
+  shadow: '#00000033',
+  backdrop: '#000000A6',
+};
