@@ -1,0 +1,19 @@
+import { authenticateManager } from '../callables/authentication';
+import { defineCallable } from '../callables/defineCallable';
+import { getUnarchivedRecord } from '../database/reads';
+import { issueTagToken } from './issueTagToken';
+
+export const regenerateZoneCode = defineCallable(
+  'regenerateZoneCode',
+  authenticateManager,
+  ({ zoneId }, { database, caller }) =>
+    database.firestore.runTransaction(async (transaction) => {
+      const zoneReference = database.zones.doc(zoneId);
+      const zone = await getUnarchivedRecord(zoneReference, caller.orgId, transaction);
+      transaction.update(zoneReference, {
+        tagToken: issueTagToken(database, zone, transaction),
+        tokenVersion: zone.tokenVersion + 1,
+        nfcWrittenAt: null,
+      });
+    }),
+);
