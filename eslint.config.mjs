@@ -59,6 +59,10 @@ export default defineConfig(
       'no-nested-ternary': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-invalid-void-type': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
@@ -74,6 +78,10 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },
+  },
+  {
+    files: ['dev/{manager,companion}/index.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   restrictImports(['{apps,packages,functions}/**/*.{ts,tsx}'], []),
   restrictImports(['packages/domain/**/*.ts'], [firebaseImports, reactImports]),
