@@ -1,0 +1,5 @@
+export type NfcAvailability = 'enabled' | 'disabled' | 'unsupported';
+
+export interface NfcWriter {
+  getAvailability: () => Promise<NfcAvailability>;
+}

@@ -1,0 +1,118 @@
+import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, renderHook } from '@testing-library/react-native';
+import { useLiveQuery } from './useLiveQuery';
+
+beforeEach(() => jest.useFakeTimers());
+
+function advanceTime(durationMs = 0) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+function createFixture() {
+  const client = new QueryClient();
+  const listeners = [];
+  const subscription = (onData, onError) => {
+    const listener = { onData, onError, stopListener: jest.fn() };
+    listeners.push(listener);
+    return listener.stopListener;
+  };
+  return {
+    listeners,
+    renderObserver: () =>
+      renderHook(
+        () => useLiveQuery({ queryKey: ['sites'], createSubscription: () => subscription }).data,
+        { wrapper: (props) => <QueryClientProvider client={client} {...props} /> },
+      ),
+    emitData: async (data) => {
+      listeners.at(-1).onData(data);
+      await advanceTime();
+    },
+    emitError: async () => {
+      listeners.at(-1).onError(new Error('listener failed'));
+      await advanceTime();
+    },
+  };
+}
+
+test('returns the latest data of the listener', async () => {
+  const { renderObserver, emitData } = createFixture();
+  const { result } = renderObserver();
+
+  await emitData('first');
+  await emitData('second');
+
+  expect(result.current).toBe('second');
+});
+
+test('two observers share one listener', async () => {
+  const { renderObserver, emitData, listeners } = createFixture();
+  renderObserver();
+  await emitData('first');
+
+  renderObserver();
+  await advanceTime();
+
+  expect(listeners).toHaveLength(1);
+});
+
+test('stops the listener when the last observer unmounts', async () => {
+  const { renderObserver, emitData, listeners } = createFixture();
+  const { unmount } = renderObserver();
+  await emitData('first');
+
+  unmount();
+
+  expect(listeners[0].stopListener).toHaveBeenCalledTimes(1);
+});
+
+test.each([[[]], [['cached']]])(
+  'listens again after an unmount with the data %j',
+  async (emitted) => {
+    const { renderObserver, emitData, listeners } = createFixture();
+    const { unmount } = renderObserver();
+    for (const data of emitted) await emitData(data);
+    unmount();
+
+    renderObserver();
+    await advanceTime();
+
+    expect(listeners.map((listener) => listener.stopListener.mock.calls.length)).toEqual([1, 0]);
+  },
+);
+
+test('keeps the data while the listener fails', async () => {
+  const { renderObserver, emitData, emitError } = createFixture();
+  const { result } = renderObserver();
+  await emitData('first');
+
+  await emitError();
+  await emitError();
+
+  expect(result.current).toBe('first');
+});
+
+test('doubles the delay before each retry of a failing listener', async () => {
+  const { renderObserver, emitError, listeners } = createFixture();
+  renderObserver();
+  await emitError();
+  await advanceTime(1_000);
+  await emitError();
+
+  await advanceTime(1_999);
+  const countBeforeDelay = listeners.length;
+  await advanceTime(1);
+
+  expect([countBeforeDelay, listeners.length]).toEqual([2, 3]);
+});
+
+test('replaces the listener when the app returns to the foreground', async () => {
+  const { renderObserver, emitData, listeners } = createFixture();
+  renderObserver();
+  await emitData('first');
+
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+  await advanceTime();
+
+  expect(listeners.map((listener) => listener.stopListener.mock.calls.length)).toEqual([1, 0]);
+});

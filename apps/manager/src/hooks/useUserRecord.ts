@@ -1,0 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { User } from '@tidystamp/domain';
+import { subscribeToRecord } from '../services/scopedQueries';
+import { setServerReachability } from '../store/connectionStore';
+import { useDependencies } from './useDependencies';
+import { useLiveQuery } from './useLiveQuery';
+
+/** The signed-in user's document; null when the server confirms that there is none. */
+export function useUserRecord(authUid: string): UseQueryResult<User | null> {
+  const { app } = useDependencies().firebaseClient;
+  return useLiveQuery({
+    queryKey: ['user'],
+    createSubscription: () => subscribeToRecord(app, 'users', authUid, setServerReachability),
+    meta: { persistence: 'essential' },
+  });
+}

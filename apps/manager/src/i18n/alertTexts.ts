@@ -1,0 +1,3 @@
+import { defineTranslations } from '@tidystamp/ui/translations';
+
+export const alertTexts = defineTranslations({ en: {}, es: {} });

@@ -1,0 +1,3 @@
+import { defineTranslations } from '@tidystamp/ui/translations';
+
+export const scanTexts = defineTranslations({ en: {}, es: {} });

@@ -1,0 +1,3 @@
+import { defineTranslations } from '@tidystamp/ui/translations';
+
+export const settingsTexts = defineTranslations({ en: {}, es: {} });

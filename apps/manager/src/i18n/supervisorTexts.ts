@@ -1,0 +1,3 @@
+import { defineTranslations } from '@tidystamp/ui/translations';
+
+export const supervisorTexts = defineTranslations({ en: {}, es: {} });

@@ -1,0 +1,1 @@
+export const issueRoutes = { drawer: null, stack: null };

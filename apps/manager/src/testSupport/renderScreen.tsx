@@ -1,0 +1,87 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createI18n, NavigationRoot } from '@tidystamp/ui';
+import { renderWithUi } from '@tidystamp/ui/testSupport/renderWithUi';
+import { UserContext } from '../hooks/useAccount';
+import { DependenciesContext } from '../hooks/useDependencies';
+import { managerAreas } from '../i18n/managerAreas';
+import * as scopedQueries from '../services/scopedQueries';
+
+const Stack = createNativeStackNavigator();
+
+const manager = {
+  id: 'alex',
+  authUid: 'alex',
+  orgId: 'brightside',
+  role: 'manager',
+  name: 'Alex Kim',
+  email: 'alex@example.com',
+  language: 'en',
+  siteIds: [],
+  pushTokens: [],
+  pushEnabled: true,
+  alertsReadAt: null,
+};
+
+/** Answers each query with all `records` of its collection, or fails it when they are an Error. */
+function stubQueries(records) {
+  const loadRecords = async (collectionName) => {
+    if (records[collectionName] instanceof Error) throw records[collectionName];
+    return records[collectionName] ?? [];
+  };
+  const createSubscription = (promise) => (onData, onError) => {
+    promise.then(onData, onError);
+    return () => {};
+  };
+  const implementations = {
+    fetchRecords: (_scope, { collectionName }) => loadRecords(collectionName),
+    countRecords: async (_scope, { collectionName }) => (await loadRecords(collectionName)).length,
+    subscribeToRecords: (_scope, { collectionName }) =>
+      createSubscription(loadRecords(collectionName)),
+    subscribeToRecord: (_app, collectionName, recordId) =>
+      createSubscription(
+        loadRecords(collectionName).then(
+          (items) => items.find(({ id }) => id === recordId) ?? null,
+        ),
+      ),
+  };
+  for (const [name, implementation] of Object.entries(implementations)) {
+    jest.spyOn(scopedQueries, name).mockImplementation(implementation);
+  }
+}
+
+/** Renders one screen for a signed-in user. `navigationActions` collects where it navigates. */
+export function renderScreen(
+  ScreenComponent,
+  {
+    params,
+    user = {},
+    records = {},
+    callFunction = jest.fn(),
+    deviceAdapters = {},
+    buildInfo = {},
+  } = {},
+) {
+  stubQueries(records);
+  const signedInUser = { ...manager, ...user };
+  const navigationActions = [];
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } },
+  });
+
+  const view = renderWithUi(
+    <DependenciesContext value={{ firebaseClient: { callFunction }, deviceAdapters, buildInfo }}>
+      <QueryClientProvider client={queryClient}>
+        <UserContext value={signedInUser}>
+          <NavigationRoot onUnhandledAction={(action) => navigationActions.push(action)}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Subject" component={ScreenComponent} initialParams={params} />
+            </Stack.Navigator>
+          </NavigationRoot>
+        </UserContext>
+      </QueryClientProvider>
+    </DependenciesContext>,
+    { i18n: createI18n('manager', managerAreas, signedInUser.language) },
+  );
+  return { ...view, callFunction, navigationActions };
+}
