@@ -1,0 +1,2 @@
+export { phoneAuthPersistence as authPersistence } from '@tidystamp/client/phoneAuthPersistence';
+export { phoneAdapters as deviceAdapters } from '@tidystamp/manager/device/phoneAdapters';
