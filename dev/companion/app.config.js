@@ -1,0 +1,6 @@
+const { extendAppConfig } = require('../apps/extendAppConfig');
+
+module.exports = extendAppConfig(
+  require('@tidystamp/companion/app.config'),
+  '../../apps/companion',
+);
