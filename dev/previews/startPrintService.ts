@@ -1,5 +1,5 @@
 import { chromium } from '@playwright/test';
-import type { PageLayout } from '@tidystamp/manager/device/documents';
+import { addPageMarginRule, type PageLayout } from '@tidystamp/manager/device/documents';
 import { createServer, type Server } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { LOOPBACK_HOST, PORTS } from '../environment';
@@ -12,12 +12,12 @@ interface PrintRequest {
   pageLayout: PageLayout;
 }
 
-/** Prints as Android does: with Chromium, taking the margins from the document's `@page` rule. */
+/** Prints as Android does: with Chromium, taking the margins from an `@page` rule. */
 export async function renderPdfWithChromium(html: string, pageLayout: PageLayout): Promise<Buffer> {
   const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-    await page.setContent(html);
+    await page.setContent(addPageMarginRule(html, pageLayout));
     return await page.pdf({
       width: `${pageLayout.width / POINTS_PER_INCH}in`,
       height: `${pageLayout.height / POINTS_PER_INCH}in`,

@@ -1,0 +1,26 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { Site, Zone } from '@tidystamp/domain';
+import { useLanguage } from '@tidystamp/ui';
+import { loadPdfPrinter } from '../device/loadPdfPrinter';
+import { buildLabelDocument } from '../documents/labels';
+import { useDependencies } from './useDependencies';
+import { useOrganization } from './useRecords';
+
+interface LabelRequest {
+  site: Site;
+  zones: Zone[];
+}
+
+/** Renders the labels of `zones` to a PDF and opens the share sheet. It needs no connection. */
+export function useShareLabels(): UseMutationResult<void, Error, LabelRequest> {
+  const { documents } = useDependencies().deviceAdapters;
+  const language = useLanguage();
+  const organizationName = useOrganization().data?.name ?? '';
+  return useMutation({
+    mutationFn: async ({ site, zones }) => {
+      const printPdf = await loadPdfPrinter(documents);
+      const content = { organizationName, siteName: site.name, zones, language };
+      await documents.shareFile(await printPdf(await buildLabelDocument(content)));
+    },
+  });
+}
