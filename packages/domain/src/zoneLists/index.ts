@@ -1,0 +1,3 @@
+export * from './parseZoneList';
+export * from './suggestZoneType';
+export * from './validateZoneNames';

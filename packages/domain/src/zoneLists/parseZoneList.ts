@@ -1,0 +1,31 @@
+import { getSearchKey, normalizeText } from '../text/normalization';
+import { removeListMarkers } from './listMarkers';
+
+const LINE_BREAK = /[\r\n\v\f\u0085\u2028\u2029]/;
+/** A spreadsheet quotes a copied cell that holds a line break or a quote, and doubles the quote. */
+const QUOTED_CELL = /^[ \t]*"((?:[^"]|"")*)"[ \t,;]*$/gm;
+const TRAILING_SEPARATORS = /[\s,;]+$/;
+const COLUMN_HEADER =
+  /^((zone|area|room|zona)s?|((zone|area|room) )?names?|nombres?( de( la)? zona)?):?$/;
+
+function unquoteCell(_quotedCell: string, cellText: string): string {
+  return cellText.replace(/""/g, '"').replace(/\s+/g, ' ');
+}
+
+/** Keeps a tab between two columns, which `validateZoneNames` reports. */
+function collapseWhitespace(name: string): string {
+  return name.replace(/\s+/g, (whitespace) => (whitespace.includes('\t') ? '\t' : ' '));
+}
+
+/** The names in a typed or pasted list that has one zone on each line. */
+export function parseZoneList(listText: string): string[] {
+  const lines = normalizeText(listText)
+    .replace(QUOTED_CELL, unquoteCell)
+    .split(LINE_BREAK)
+    .map((line) => line.trim().replace(TRAILING_SEPARATORS, ''))
+    .filter(Boolean);
+  const hasColumnHeader = COLUMN_HEADER.test(getSearchKey(lines[0] ?? ''));
+  return removeListMarkers(hasColumnHeader ? lines.slice(1) : lines)
+    .map(collapseWhitespace)
+    .filter(Boolean);
+}
