@@ -7,7 +7,7 @@ import {
 import { AppShell, createI18n } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { DependenciesContext, type Dependencies } from './hooks/useDependencies';
-import { useAuthUid } from './hooks/useSession';
+import { useAuthAccount, useAuthSubscription } from './hooks/useSession';
 import { managerAreas } from './i18n/managerAreas';
 import { SignedInRoot } from './navigation/SignedInRoot';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
@@ -16,7 +16,9 @@ startDeviceStateTracking();
 const i18n = createI18n('manager', managerAreas, getDeviceLanguage());
 
 function SessionRoot(): ReactNode {
-  const authUid = useAuthUid();
+  useAuthSubscription();
+  const authAccount = useAuthAccount();
+  const authUid = authAccount && authAccount.uid;
   return (
     <AppShell i18n={i18n} isReady={authUid !== undefined} onError={reportError}>
       <AccountQueryProvider accountId={authUid ?? null}>

@@ -1,16 +1,18 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NavigationRoot } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
+import { CreateAccountScreen } from '../screens/auth/CreateAccountScreen';
+import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
-
-const Stack = createNativeStackNavigator<{ SignIn: undefined }>();
+import { AuthStack } from './authStack';
 
 export function SignedOutNavigator(): ReactNode {
   return (
     <NavigationRoot>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-      </Stack.Navigator>
+      <AuthStack.Navigator screenOptions={{ headerShown: false }}>
+        <AuthStack.Screen name="SignIn" component={SignInScreen} />
+        <AuthStack.Screen name="CreateAccount" component={CreateAccountScreen} />
+        <AuthStack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      </AuthStack.Navigator>
     </NavigationRoot>
   );
 }

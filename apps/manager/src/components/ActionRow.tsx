@@ -1,0 +1,36 @@
+import { IconTile, ListRow, usePalette, type Tone } from '@tidystamp/ui';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+interface ActionRowProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  subtitle?: string;
+  onPress: () => void;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+  /** Looks disabled but still calls `onPress`, which can then explain why. */
+  isDimmed?: boolean;
+}
+
+export function ActionRow({
+  icon,
+  tone,
+  onPress,
+  isLoading = false,
+  isDimmed = false,
+  ...texts
+}: ActionRowProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <ListRow
+      {...texts}
+      leading={<IconTile icon={icon} tone={isDimmed ? 'neutral' : tone} />}
+      trailing={isLoading && <ActivityIndicator aria-hidden color={palette.primary} />}
+      hasChevron={!isLoading}
+      onPress={isLoading ? undefined : onPress}
+    />
+  );
+}
