@@ -1,11 +1,14 @@
 import { execFileSync } from 'node:child_process';
 
-/** Runs the Expo CLI in `projectDirectory`. Its output is shown only when it fails. */
-export function runExpo(projectDirectory: string, commandArguments: string[]): void {
+export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+export const EXPO_ENVIRONMENT = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** Runs the Expo CLI in `projectDirectory` and returns its standard output. */
+export function runExpo(projectDirectory: string, commandArguments: string[]): string {
   console.log(`${projectDirectory}: expo ${commandArguments.join(' ')}`);
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...commandArguments], {
+  return execFileSync(process.execPath, [EXPO_CLI_PATH, ...commandArguments], {
     cwd: projectDirectory,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: EXPO_ENVIRONMENT,
     encoding: 'utf8',
   });
 }

@@ -4,14 +4,26 @@ import {
   type Language,
   type Member,
   type ScanVerdict,
+  type Schedule,
+  type ScheduleTiming,
   type Site,
   type Zone,
 } from '@tidystamp/domain';
 import { getOwnedRecord } from '@tidystamp/functions/database/reads';
+import { runSlotJob } from '@tidystamp/functions/slots/runSlotJob';
 import { randomUUID } from 'node:crypto';
 import { backend, createDirectCaller, type DirectCaller } from './directCalls';
 
 export const TEST_PASSWORD = 'tidystamp';
+
+const DEFAULT_TIMING: ScheduleTiming = {
+  daysOfWeek: [0, 1, 2, 3, 4, 5, 6],
+  windowStart: '08:00',
+  windowEnd: '18:00',
+  endsNextDay: false,
+  intervalMin: 120,
+  graceMin: 10,
+};
 
 const { database } = backend;
 
@@ -148,4 +160,27 @@ export function submitScan(
   overrides: Partial<CallableRequest<'submitScan'>> = {},
 ): Promise<ScanVerdict> {
   return cleaner.callFunction('submitScan', buildScanRequest(zone, overrides));
+}
+
+/** Defaults to every day, 08:00 to 18:00, every 2 hours. Slots exist from `createdAt` on. */
+export async function createSchedule(
+  manager: TestAccount,
+  zones: Zone[],
+  overrides: Partial<CallableRequest<'saveSchedule'>> = {},
+  createdAt = new Date(),
+): Promise<Schedule> {
+  const request = {
+    scheduleId: randomUUID(),
+    siteId: zones[0]?.siteId ?? '',
+    zoneIds: zones.map((zone) => zone.id),
+    ...DEFAULT_TIMING,
+    active: true,
+    ...overrides,
+  };
+  await manager.createCallerAt(createdAt)('saveSchedule', request);
+  return getOwnedRecord(database.schedules.doc(request.scheduleId), manager.orgId);
+}
+
+export function runSlotJobNow(): Promise<void> {
+  return runSlotJob(backend);
 }
