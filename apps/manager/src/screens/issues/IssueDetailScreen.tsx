@@ -1,0 +1,98 @@
+import { getFailureReason, requestSchemas } from '@tidystamp/domain';
+import {
+  EmptyState,
+  ScrollContent,
+  spacing,
+  TextField,
+  useDiscardGuard,
+  useFormSubmission,
+  useSchemaForm,
+  useToast,
+} from '@tidystamp/ui';
+import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ManagerScreen } from '../../components/ManagerScreen';
+import { QueryFallback } from '../../components/QueryFallback';
+import { SubmitButton } from '../../components/SubmitButton';
+import { useCallable } from '../../hooks/useCallable';
+import { useOnlineAction } from '../../hooks/useConnection';
+import { useIssue } from '../../hooks/useIssues';
+import type { StackScreenProps } from '../../navigation/routeParams';
+import { IssueSummary } from './IssueSummary';
+import { PhotoGrid } from './PhotoGrid';
+
+export function IssueDetailScreen({ route }: StackScreenProps<'IssueDetail'>): ReactNode {
+  // A notification can change the route's issue, which must not inherit the previous form.
+  return <IssueDetail key={route.params.issueId} issueId={route.params.issueId} />;
+}
+
+function IssueDetail({ issueId }: { issueId: string }): ReactNode {
+  const { t } = useTranslation('manager');
+  const showToast = useToast();
+  const requireOnline = useOnlineAction();
+  const resolveIssue = useCallable('resolveIssue');
+  const issueQuery = useIssue(issueId);
+  const isDenied = getFailureReason(issueQuery.failureReason) === 'role_not_allowed';
+  const issue = isDenied ? null : issueQuery.data;
+  const isOpen = issue?.status === 'open';
+
+  const form = useSchemaForm(requestSchemas.resolveIssue, () => ({ issueId, resolutionNote: '' }));
+  const { disableGuard } = useDiscardGuard(form.formState.isDirty && isOpen);
+  const submission = useFormSubmission(form, async (request) => {
+    await resolveIssue.mutateAsync(request);
+    disableGuard();
+    showToast(t('issues.resolvedToast'));
+  });
+
+  function renderBody(): ReactNode {
+    if (issue === undefined) return <QueryFallback queries={[issueQuery]} count={2} />;
+    if (issue === null) {
+      return (
+        <ScrollContent>
+          <EmptyState
+            icon={Lock}
+            tone="neutral"
+            title={t('issues.unavailableTitle')}
+            message={t('issues.unavailableMessage')}
+          />
+        </ScrollContent>
+      );
+    }
+    return (
+      <ScrollContent onRefresh={issueQuery.refetch} style={{ gap: spacing.lg }}>
+        <IssueSummary issue={issue} />
+        {issue.photoKeys.length > 0 && <PhotoGrid issue={issue} />}
+        {isOpen && (
+          <TextField
+            control={form.control}
+            name="resolutionNote"
+            label={t('issues.note')}
+            placeholder={t('issues.notePlaceholder')}
+            multiline
+          />
+        )}
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <ManagerScreen
+      title={t('issues.issue')}
+      navigationButton="back"
+      footer={
+        isOpen && (
+          <SubmitButton
+            label={t('issues.resolve')}
+            icon={Check}
+            submission={submission}
+            {...requireOnline(submission.submitForm)}
+          />
+        )
+      }
+    >
+      {renderBody()}
+    </ManagerScreen>
+  );
+}

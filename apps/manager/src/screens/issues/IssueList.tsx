@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import type { IssueStatus } from '@tidystamp/domain';
+import {
+  Chip,
+  EmptyState,
+  List,
+  NoResultsState,
+  ScrollContent,
+  useCurrentTime,
+} from '@tidystamp/ui';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterBar } from '../../components/FilterBar';
+import { NextPageFooter } from '../../components/NextPageFooter';
+import { QueryFallback } from '../../components/QueryFallback';
+import { useIssues, useOpenIssueCount } from '../../hooks/useIssues';
+import { useRetryFailedQueries } from '../../hooks/useRefetch';
+import { useSiteLookup } from '../../hooks/useSiteLookup';
+import type { IssueLocation } from '../../services/issues';
+import { IssueCard } from './IssueCard';
+
+interface IssueListProps {
+  location: IssueLocation;
+  /** Follows the status chips. */
+  siteFilter?: ReactNode;
+  /** Present while `siteFilter` narrows the list. */
+  onClearFilters?: () => void;
+}
+
+export function IssueList({ location, siteFilter, onClearFilters }: IssueListProps): ReactNode {
+  const { t } = useTranslation('manager');
+  const navigation = useNavigation();
+  const retryFailedQueries = useRetryFailedQueries();
+  const lookUpSite = useSiteLookup();
+  const now = useCurrentTime();
+  const [status, setStatus] = useState<IssueStatus>('open');
+  const { query, hasNextPage, loadNextPage } = useIssues(location, status);
+  const openCount = useOpenIssueCount(location);
+
+  function renderBody(): ReactNode {
+    if (!query.data) return <QueryFallback queries={[query]} />;
+    if (query.data.length === 0) {
+      return (
+        <ScrollContent onRefresh={query.refetch}>
+          {onClearFilters ? (
+            <NoResultsState onClearFilters={onClearFilters} />
+          ) : (
+            <EmptyState
+              icon={status === 'open' ? MessageSquareWarning : CircleCheck}
+              title={t(`issues.emptyTitles.${status}`)}
+              message={t(`issues.emptyMessages.${status}`)}
+            />
+          )}
+        </ScrollContent>
+      );
+    }
+    return (
+      <List
+        // Each filter starts at the top of its own list.
+        key={`${status}/${location.siteId}`}
+        testID="issue-list"
+        data={query.data}
+        keyExtractor={(issue) => issue.id}
+        renderItem={({ item: issue }) => (
+          <IssueCard
+            issue={issue}
+            {...lookUpSite(issue.siteId)}
+            now={now}
+            onPress={() => navigation.navigate('IssueDetail', { issueId: issue.id })}
+          />
+        )}
+        onRefresh={query.refetch}
+        onEndReached={loadNextPage}
+        ListFooterComponent={
+          hasNextPage ? (
+            <NextPageFooter hasFailed={query.failureReason !== null} onRetry={retryFailedQueries} />
+          ) : null
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <FilterBar>
+        <Chip
+          label={
+            openCount
+              ? t('issues.filters.openWithCount', { count: openCount })
+              : t('issues.filters.open')
+          }
+          isSelected={status === 'open'}
+          onPress={() => setStatus('open')}
+        />
+        <Chip
+          label={t('issues.filters.resolved')}
+          isSelected={status === 'resolved'}
+          onPress={() => setStatus('resolved')}
+        />
+        {siteFilter}
+      </FilterBar>
+      {renderBody()}
+    </>
+  );
+}
