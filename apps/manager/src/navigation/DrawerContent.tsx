@@ -2,6 +2,7 @@ import { useDrawerStatus, type DrawerContentComponentProps } from '@react-naviga
 import {
   Avatar,
   Column,
+  CountBadge,
   createStylesHook,
   Icon,
   Logo,
@@ -24,6 +25,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../hooks/useAccount';
+import { useUnreadAlertCount } from '../hooks/useAlerts';
 import { useOrganization } from '../hooks/useRecords';
 import type { DrawerParams } from './routeParams';
 
@@ -43,6 +45,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   const isClosed = useDrawerStatus() === 'closed';
   const { user } = useAccount();
   const organization = useOrganization().data;
+  const unreadAlertCount = useUnreadAlertCount();
 
   return (
     <Column
@@ -66,9 +69,14 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
           const name = route.name as keyof DrawerParams;
           const isSelected = index === state.index;
           const color = isSelected ? 'primary' : 'text';
+          const label = t(`shell.entries.${name}`);
+          const badgeCount = name === 'Alerts' ? unreadAlertCount : 0;
           return (
             <Touchable
               key={route.key}
+              aria-label={
+                badgeCount > 0 ? t('alerts.labelWithUnread', { label, count: badgeCount }) : label
+              }
               accessibilityState={{ selected: isSelected }}
               disabled={isClosed}
               onPress={() => {
@@ -79,8 +87,9 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
             >
               <Icon icon={ENTRY_ICONS[name]} color={color} size={22} />
               <Text variant={isSelected ? 'strong' : 'medium'} color={color} style={styles.label}>
-                {t(`shell.entries.${name}`)}
+                {label}
               </Text>
+              <CountBadge count={badgeCount} />
             </Touchable>
           );
         })}

@@ -1,6 +1,7 @@
 import { usePalette } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { usePushTokenRegistration } from '../hooks/usePushToken';
 import { DrawerContent } from './DrawerContent';
 import { Drawer, Stack } from './navigators';
 import { accountRoutes } from './routes/accountRoutes';
@@ -9,12 +10,16 @@ import { reportRoutes } from './routes/reportRoutes';
 import { scheduleRoutes } from './routes/scheduleRoutes';
 import { siteRoutes } from './routes/siteRoutes';
 import { teamRoutes } from './routes/teamRoutes';
+import { usePushTapNavigation } from './usePushTapNavigation';
 
 const MAX_DRAWER_WIDTH = 304;
 
 function DrawerNavigator(): ReactNode {
   const palette = usePalette();
   const { width } = useWindowDimensions();
+  usePushTokenRegistration();
+  usePushTapNavigation();
+
   return (
     <Drawer.Navigator
       drawerContent={(props) => <DrawerContent {...props} />}

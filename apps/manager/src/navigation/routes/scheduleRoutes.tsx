@@ -1,1 +1,7 @@
-export const scheduleRoutes = { drawer: null, stack: null };
+import { AlertsScreen } from '../../screens/alerts/AlertsScreen';
+import { Drawer } from '../navigators';
+
+export const scheduleRoutes = {
+  drawer: <Drawer.Screen name="Alerts" component={AlertsScreen} />,
+  stack: null,
+};

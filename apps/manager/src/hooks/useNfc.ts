@@ -1,0 +1,95 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { buildTagUri, type Zone } from '@tidystamp/domain';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { NfcAvailability, NfcWriteStatus } from '../device/nfcWriter';
+import { useCallable } from './useCallable';
+import { useDependencies } from './useDependencies';
+
+const AVAILABILITY_QUERY_KEY = ['nfcAvailability'];
+
+/** Undefined until the phone has answered. */
+export function useNfcAvailability(): NfcAvailability | undefined {
+  const { nfcWriter } = useDependencies().deviceAdapters;
+  const { data, isError } = useQuery({
+    queryKey: AVAILABILITY_QUERY_KEY,
+    queryFn: () => nfcWriter.getAvailability(),
+    networkMode: 'always',
+    meta: { persistence: 'none' },
+  });
+  return isError ? 'unsupported' : data;
+}
+
+/** Android's quick settings turn NFC on and off while the app stays in the foreground. */
+export function useLiveNfcAvailability(): NfcAvailability | undefined {
+  const { nfcWriter } = useDependencies().deviceAdapters;
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      nfcWriter.subscribeToAvailability(
+        () => void queryClient.invalidateQueries({ queryKey: AVAILABILITY_QUERY_KEY }),
+      ),
+    [nfcWriter, queryClient],
+  );
+  return useNfcAvailability();
+}
+
+interface TagWrite {
+  status: NfcWriteStatus;
+  restartWrite: () => void;
+  isRecording: boolean;
+  /** Why the server has no record of the written tag, or null. */
+  recordError: Error | null;
+  retryRecord: () => void;
+}
+
+/** Waits for a tag while mounted, writes the zone's URI to it and records that on the server. */
+export function useTagWrite({ id: zoneId, tagToken, tokenVersion }: Zone): TagWrite {
+  const { t } = useTranslation('manager');
+  const { nfcWriter } = useDependencies().deviceAdapters;
+  const {
+    mutate: recordWrite,
+    reset: resetRecord,
+    isPending,
+    error,
+  } = useCallable('recordNfcWrite');
+  const [status, setStatus] = useState<NfcWriteStatus>('waiting');
+  const isWaiting = status === 'waiting';
+
+  useEffect(() => {
+    if (!isWaiting) return undefined;
+    const abortController = new AbortController();
+    const { signal } = abortController;
+
+    async function writeTag(): Promise<void> {
+      const result = await nfcWriter.writeUri(buildTagUri(tagToken), {
+        signal,
+        getStatusMessage: (writeStatus) => t(`tags.statuses.${writeStatus}.title`),
+      });
+      // A write can complete just after the screen closes, and is recorded then too.
+      if (result === 'written') recordWrite({ zoneId, tokenVersion });
+      if (signal.aborted) return;
+
+      setStatus(result);
+      if (result === 'cancelled') return;
+      await notificationAsync(
+        result === 'written' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error,
+      );
+    }
+
+    void writeTag();
+    return () => abortController.abort();
+  }, [isWaiting, nfcWriter, recordWrite, t, tagToken, tokenVersion, zoneId]);
+
+  return {
+    status,
+    restartWrite: () => {
+      resetRecord();
+      setStatus('waiting');
+    },
+    isRecording: isPending,
+    recordError: error,
+    retryRecord: () => recordWrite({ zoneId, tokenVersion }),
+  };
+}

@@ -1,0 +1,4 @@
+export * from './formatDaysOfWeek';
+export * from './parseMinutes';
+export * from './previewWindows';
+export * from './scheduleRequest';
