@@ -1,3 +1,5 @@
+import { getNameKey } from '@tidystamp/domain';
+
 /** Reserved by file systems, or rejected by the URI parser of expo-file-system on Android. */
 const RESERVED_CHARACTERS = /[\\/:*?"<>|[\]^]+/g;
 /** Everything but controls and lone surrogates is printable. */
@@ -23,4 +25,14 @@ function sanitizePart(part: string): string {
 /** "Label - Lobby - Gym North". `documentType` leads, so no name starts with "." or "=". */
 export function buildBaseName(documentType: string, ...details: string[]): string {
   return [documentType, ...details].map(sanitizePart).join(' - ');
+}
+
+/** Returns a function that appends " (2)" to a repeated name. File systems ignore case. */
+export function createNameDeduplicator(): (baseName: string) => string {
+  const useCounts = new Map<string, number>();
+  return (baseName) => {
+    const useCount = (useCounts.get(getNameKey(baseName)) ?? 0) + 1;
+    useCounts.set(getNameKey(baseName), useCount);
+    return useCount === 1 ? baseName : `${baseName} (${useCount})`;
+  };
 }

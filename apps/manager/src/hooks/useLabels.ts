@@ -5,6 +5,7 @@ import { loadPdfPrinter } from '../device/loadPdfPrinter';
 import { buildLabelDocument } from '../documents/labels';
 import { useDependencies } from './useDependencies';
 import { useOrganization } from './useRecords';
+import { useSetSetupFlag } from './useSetupFlags';
 
 interface LabelRequest {
   site: Site;
@@ -16,11 +17,13 @@ export function useShareLabels(): UseMutationResult<void, Error, LabelRequest> {
   const { documents } = useDependencies().deviceAdapters;
   const language = useLanguage();
   const organizationName = useOrganization().data?.name ?? '';
+  const setSetupFlag = useSetSetupFlag();
   return useMutation({
     mutationFn: async ({ site, zones }) => {
       const printPdf = await loadPdfPrinter(documents);
       const content = { organizationName, siteName: site.name, zones, language };
       await documents.shareFile(await printPdf(await buildLabelDocument(content)));
     },
+    onSuccess: (_, { site }) => setSetupFlag(site.id, 'hasSharedLabels'),
   });
 }

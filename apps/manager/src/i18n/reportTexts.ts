@@ -1,7 +1,43 @@
 import { defineTranslations } from '@tidystamp/ui/translations';
+import { documentTexts } from './documentTexts';
 
 export const reportTexts = defineTranslations({
   en: {
+    emptyTitle: 'No reports yet',
+    emptyMessage: 'Once you have a site, you can share its cleaning certificate or Excel log here.',
+    deletedSites: 'Deleted sites',
+    deletedSiteHint: 'This site was deleted. Its history is still available.',
+    allSitesIncludingDeleted: 'All sites, including deleted ones',
+    archiveHint: 'One file per site, shared as one zip.',
+    presets: { last7Days: 'Last 7 days', thisMonth: 'This month', lastMonth: 'Last month' },
+    customRange: 'Custom',
+    preview: {
+      summary: '{{doneCount, number}} of {{totalCount, number}} done, {{range}}',
+      missed_one: '{{count, number}} missed',
+      missed_other: '{{count, number}} missed',
+      noneMissed: 'None missed',
+      offlineTitle: 'Reports need a connection',
+      emptyTitle: 'No scheduled cleanings to count',
+      emptyMessage: '{{range}}. The report still lists every scan.',
+      units: { day: 'By day', week: 'By week', month: 'By month' },
+    },
+    format: 'Format',
+    formats: {
+      pdf: { title: 'PDF certificate', description: 'Proof to send your client' },
+      xlsx: { title: 'Excel log', description: 'One row per scan' },
+    },
+    language: 'Report language',
+    create: 'Create and share',
+    progress: {
+      counting: 'Getting ready…',
+      reading: 'Loading cleanings…',
+      building: 'Creating the file…',
+      archiving: 'Creating the zip…',
+      site: 'Site {{siteNumber}} of {{siteCount}}',
+    },
+    tooLarge:
+      '{{siteName}} has more than {{limit, number}} scans or scheduled cleanings in these dates. Choose fewer days.',
+    documents: documentTexts.en,
     calendar: {
       title: 'Choose dates',
       hint: 'Tap the first day, then the last.',
@@ -13,6 +49,42 @@ export const reportTexts = defineTranslations({
     },
   },
   es: {
+    emptyTitle: 'Aún no hay informes',
+    emptyMessage:
+      'Cuando tengas un sitio, podrás compartir aquí su certificado de limpieza o su registro en Excel.',
+    deletedSites: 'Sitios eliminados',
+    deletedSiteHint: 'Este sitio se eliminó. Su historial sigue disponible.',
+    allSitesIncludingDeleted: 'Todos los sitios, incluidos los eliminados',
+    archiveHint: 'Un archivo por sitio, en un solo zip.',
+    presets: { last7Days: 'Últimos 7 días', thisMonth: 'Este mes', lastMonth: 'Mes pasado' },
+    customRange: 'Otras fechas',
+    preview: {
+      summary: 'Realizadas: {{doneCount, number}} de {{totalCount, number}}, {{range}}',
+      missed_one: '{{count, number}} sin hacer',
+      missed_other: '{{count, number}} sin hacer',
+      noneMissed: 'Todas hechas',
+      offlineTitle: 'Los informes necesitan conexión',
+      emptyTitle: 'Sin limpiezas programadas que contar',
+      emptyMessage: '{{range}}. El informe incluye igualmente cada escaneo.',
+      units: { day: 'Por día', week: 'Por semana', month: 'Por mes' },
+    },
+    format: 'Formato',
+    formats: {
+      pdf: { title: 'Certificado en PDF', description: 'Comprobante para tu cliente' },
+      xlsx: { title: 'Registro en Excel', description: 'Una fila por escaneo' },
+    },
+    language: 'Idioma del informe',
+    create: 'Crear y compartir',
+    progress: {
+      counting: 'Preparando…',
+      reading: 'Cargando limpiezas…',
+      building: 'Creando el archivo…',
+      archiving: 'Creando el zip…',
+      site: 'Sitio {{siteNumber}} de {{siteCount}}',
+    },
+    tooLarge:
+      '{{siteName}} tiene más de {{limit, number}} escaneos o limpiezas programadas en estas fechas. Elige menos días.',
+    documents: documentTexts.es,
     calendar: {
       title: 'Elige las fechas',
       hint: 'Toca el primer día y luego el último.',

@@ -1,1 +1,8 @@
-export const reportRoutes = { drawer: null, stack: null };
+import { PrintLabelsScreen } from '../../screens/labels/PrintLabelsScreen';
+import { ReportsScreen } from '../../screens/reports/ReportsScreen';
+import { Drawer, Stack } from '../navigators';
+
+export const reportRoutes = {
+  drawer: <Drawer.Screen name="Reports" component={ReportsScreen} />,
+  stack: <Stack.Screen name="PrintLabels" component={PrintLabelsScreen} />,
+};

@@ -1,0 +1,2 @@
+export * from './reportRanges';
+export * from './reportSummary';
