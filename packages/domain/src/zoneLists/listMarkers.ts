@@ -1,9 +1,8 @@
 /** Dashes and asterisks before a digit stay, as in "-1 Parking". Word copies bullets as U+F0xx. */
 const BULLET =
   /^(?:[•◦‣⁃∙·●○■□▪▫►▸➢➤→✓✔✅☐☑\uF000-\uF0FF]\uFE0F?|[-–—*+>](?!\d)|\[[ xX]?\]|o\t)\s*/;
-/** "1.", "1)", "(1)", "1.-" or "a)". Without a space, a capital must follow: not "2.01" or "1.er". */
-const NUMBERING =
-  /^(?:\(?(\d+)(?:\.-|\.?\)|\.)(?:\s+|$|(?=[A-ZÁÉÍÓÚÑ][a-záéíóúñ]))|\(?[a-zA-Z]\)\s+)/;
+/** "1.", "1)", "(1)", "1.-" or "a)". A period needs a space or a word after it: not "2.01" or "1.er". */
+const NUMBERING = /^(?:\(?(\d+)(?:\.-|\.?\)|\.(?=\s|$|[a-záéíóúñ]{3}))\s*|\(?[a-z]\)\s+)/i;
 /** A larger number is a room's, as in "101. Office", unless the list is that long. */
 const MAX_SHORT_LIST_NUMBER = 99;
 /** "1 - ", "1: ", "a. " or a column of row numbers. */

@@ -1,21 +1,58 @@
-import { requestSchemas } from '@tidystamp/domain';
-import { TextField, useDiscardGuard, useFormSubmission, useSchemaForm } from '@tidystamp/ui';
+import { useNavigation } from '@react-navigation/native';
+import { requestSchemas, type Site } from '@tidystamp/domain';
+import {
+  Button,
+  SelectField,
+  TextField,
+  useDiscardGuard,
+  useFormSubmission,
+  useSchemaForm,
+} from '@tidystamp/ui';
 import { randomUUID } from 'expo-crypto';
-import type { ReactNode } from 'react';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/FormScreen';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { getDeviceTimeZone } from '../../device/deviceTimeZone';
 import { useCallable } from '../../hooks/useCallable';
+import { useSites } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigation/routeParams';
+import { listTimeZoneOptions } from './timeZoneOptions';
+import { useSiteDeletion } from './useSiteDeletion';
 
-export function SiteFormScreen({ navigation }: StackScreenProps<'SiteForm'>): ReactNode {
+export function SiteFormScreen({ route }: StackScreenProps<'SiteForm'>): ReactNode {
   const { t } = useTranslation('manager');
+  const { siteId } = route.params;
+  const sitesQuery = useSites();
+  const site = sitesQuery.data?.find(({ id }) => id === siteId);
+
+  if (siteId && !site) {
+    return (
+      <UnavailableScreen
+        title={t('sites.editSite')}
+        navigationButton="close"
+        queries={[sitesQuery]}
+      />
+    );
+  }
+  return <SiteForm site={site} />;
+}
+
+function SiteForm({ site }: { site: Site | undefined }): ReactNode {
+  const { t } = useTranslation('manager');
+  const navigation = useNavigation();
   const saveSite = useCallable('saveSite');
+  const initialTimeZone = site?.timeZone ?? getDeviceTimeZone();
+  const timeZoneOptions = useMemo(
+    () => listTimeZoneOptions([initialTimeZone, getDeviceTimeZone()]),
+    [initialTimeZone],
+  );
   const form = useSchemaForm(requestSchemas.saveSite, () => ({
-    siteId: randomUUID(),
-    name: '',
-    address: '',
-    timeZone: getDeviceTimeZone(),
+    siteId: site?.id ?? randomUUID(),
+    name: site?.name ?? '',
+    address: site?.address ?? '',
+    timeZone: initialTimeZone,
   }));
   const { disableGuard } = useDiscardGuard(form.formState.isDirty);
   const submission = useFormSubmission(form, async (request) => {
@@ -26,7 +63,7 @@ export function SiteFormScreen({ navigation }: StackScreenProps<'SiteForm'>): Re
 
   return (
     <FormScreen
-      title={t('sites.newSite')}
+      title={t(site ? 'sites.editSite' : 'sites.newSite')}
       submitLabel={t('sites.saveSite')}
       submission={submission}
     >
@@ -34,6 +71,7 @@ export function SiteFormScreen({ navigation }: StackScreenProps<'SiteForm'>): Re
         control={form.control}
         name="name"
         label={t('sites.name')}
+        autoFocus={!site}
         autoCapitalize="words"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('address')}
@@ -42,9 +80,22 @@ export function SiteFormScreen({ navigation }: StackScreenProps<'SiteForm'>): Re
         control={form.control}
         name="address"
         label={t('sites.address')}
+        autoCapitalize="words"
         autoComplete="street-address"
         returnKeyType="done"
       />
+      <SelectField
+        control={form.control}
+        name="timeZone"
+        label={t('sites.timeZone')}
+        hint={t('sites.timeZoneHint')}
+        options={timeZoneOptions}
+      />
+      {site && <DeleteSiteButton site={site} onDeleted={disableGuard} />}
     </FormScreen>
   );
+}
+
+function DeleteSiteButton({ site, onDeleted }: { site: Site; onDeleted: () => void }): ReactNode {
+  return <Button variant="destructiveText" icon={Trash2} {...useSiteDeletion(site, onDeleted)} />;
 }

@@ -50,7 +50,7 @@ export function SitesScreen({ navigation }: DrawerEntryProps<'Sites'>): ReactNod
           data={sites}
           keyExtractor={(site) => site.id}
           renderItem={({ item: site }) => (
-            <Card>
+            <Card onPress={() => navigation.navigate('SiteDetail', { siteId: site.id })}>
               <RowContent leading={<IconTile icon={Building2} />} title={site.name} />
             </Card>
           )}
