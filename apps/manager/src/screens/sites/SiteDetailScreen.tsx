@@ -6,6 +6,7 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useSite } from '../../hooks/useRecords';
 import type { SiteTab, StackScreenProps } from '../../navigation/routeParams';
 import { LogTab } from '../log/LogTab';
+import { SchedulesTab } from '../schedules/SchedulesTab';
 import { ZonesTab } from '../zones/ZonesTab';
 import { SiteMenu } from './SiteMenu';
 
@@ -41,6 +42,7 @@ export function SiteDetailScreen({ navigation, route }: StackScreenProps<'SiteDe
     >
       {selectedTab === 'zones' && <ZonesTab site={site} />}
       {selectedTab === 'log' && <LogTab site={site} />}
+      {selectedTab === 'schedules' && <SchedulesTab site={site} />}
     </ManagerScreen>
   );
 }

@@ -22,6 +22,7 @@ import { useCurrentSlots } from '../../hooks/useCurrentSlots';
 import { useDestructiveAction } from '../../hooks/useDestructiveAction';
 import { useSite, useZone } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigation/routeParams';
+import { MissedSlotCard } from '../alerts/MissedSlotCard';
 import { ZoneIssuesRow } from '../issues/ZoneIssuesRow';
 import { RecentZoneScans } from '../log/RecentZoneScans';
 import { SlotsFailureNotice } from './SlotsFailureNotice';
@@ -77,6 +78,7 @@ function ZoneDetail({ site, zone, missedSlotId }: ZoneDetailProps): ReactNode {
     >
       <SlotsFailureNotice query={slotsQuery} />
       <ScrollContent onRefresh={slotsQuery.refetch}>
+        {missedSlotId && <MissedSlotCard site={site} slotId={missedSlotId} />}
         {zone.archived && (
           <Notice tone="neutral" icon={Archive} message={t('zones.archivedNotice')} />
         )}

@@ -25,6 +25,7 @@ import { QrCode } from '../../components/QrCode';
 import { useAccount } from '../../hooks/useAccount';
 import { useOnlineAction } from '../../hooks/useConnection';
 import { useShareLabels } from '../../hooks/useLabels';
+import { useNfcAvailability } from '../../hooks/useNfc';
 
 const QR_CODE_SIZE = 200;
 
@@ -42,6 +43,8 @@ export function ZoneLabelSection({ site, zone, now }: ZoneLabelSectionProps): Re
   const { isManager } = useAccount();
   const requireOnline = useOnlineAction();
   const shareLabels = useShareLabels();
+  const nfcAvailability = useNfcAvailability();
+  const hasNfc = nfcAvailability === 'enabled' || nfcAvailability === 'disabled';
 
   function formatWriteDate(writtenAt: Date): string {
     const writeDate = getLocalDate(writtenAt, site.timeZone);
@@ -80,7 +83,7 @@ export function ZoneLabelSection({ site, zone, now }: ZoneLabelSectionProps): Re
         isLoading={shareLabels.isPending}
         onPress={() => shareLabels.mutate({ site, zones: [zone] })}
       />
-      {isManager && (
+      {isManager && hasNfc && (
         <Button
           variant="secondary"
           icon={SmartphoneNfc}

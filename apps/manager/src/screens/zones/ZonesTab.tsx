@@ -18,6 +18,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useOnlineAction } from '../../hooks/useConnection';
 import { useCurrentSlots } from '../../hooks/useCurrentSlots';
 import { useZones } from '../../hooks/useRecords';
+import { SetupChecklist, useIsSetupOffered } from '../sites/SetupChecklist';
 import { SlotPhaseBadges } from './SlotPhaseBadges';
 import { SlotsFailureNotice } from './SlotsFailureNotice';
 import { ZoneCard } from './ZoneCard';
@@ -31,6 +32,7 @@ export function ZonesTab({ site }: { site: Site }): ReactNode {
   const zonesQuery = useZones(site.id);
   const zones = zonesQuery.data;
   const { query: slotsQuery, slots } = useCurrentSlots(site, now);
+  const isSetupOffered = useIsSetupOffered(site, zones ?? [], now);
   const addZoneAction = {
     label: t('zones.addZone'),
     icon: Plus,
@@ -38,7 +40,7 @@ export function ZonesTab({ site }: { site: Site }): ReactNode {
   };
 
   if (!zones) return <QueryFallback queries={[zonesQuery]} />;
-  if (zones.length === 0) {
+  if (zones.length === 0 && !isSetupOffered) {
     return (
       <ScrollContent>
         <EmptyState
@@ -63,6 +65,7 @@ export function ZonesTab({ site }: { site: Site }): ReactNode {
         )}
         ListHeaderComponent={
           <>
+            {isSetupOffered && <SetupChecklist site={site} zones={zones} />}
             <SlotPhaseBadges slots={slots} style={{ marginBottom: spacing.md }} />
           </>
         }
