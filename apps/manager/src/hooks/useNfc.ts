@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { buildTagUri, type Zone } from '@tidystamp/domain';
+import { buildTagUri, getFailureReason, type Zone } from '@tidystamp/domain';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,12 +35,14 @@ export function useLiveNfcAvailability(): NfcAvailability | undefined {
   return useNfcAvailability();
 }
 
+/** `stale_code` means that the zone's code was regenerated, so the written tag does not count. */
+export type TagWriteStatus = NfcWriteStatus | 'stale_code';
+
 interface TagWrite {
-  status: NfcWriteStatus;
+  status: TagWriteStatus;
   restartWrite: () => void;
   isRecording: boolean;
-  /** Why the server has no record of the written tag, or null. */
-  recordError: Error | null;
+  hasRecordFailed: boolean;
   retryRecord: () => void;
 }
 
@@ -83,13 +85,13 @@ export function useTagWrite({ id: zoneId, tagToken, tokenVersion }: Zone): TagWr
   }, [isWaiting, nfcWriter, recordWrite, t, tagToken, tokenVersion, zoneId]);
 
   return {
-    status,
+    status: getFailureReason(error) === 'token_version_changed' ? 'stale_code' : status,
     restartWrite: () => {
       resetRecord();
       setStatus('waiting');
     },
     isRecording: isPending,
-    recordError: error,
+    hasRecordFailed: error !== null,
     retryRecord: () => recordWrite({ zoneId, tokenVersion }),
   };
 }

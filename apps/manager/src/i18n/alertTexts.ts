@@ -20,7 +20,7 @@ export const alertTexts = defineTranslations({
     consequence_one: 'It still counts as a missed cleaning in reports.',
     consequence_other: 'They still count as missed cleanings in reports.',
     reason: 'Reason (optional)',
-    submit_one: 'Acknowledge',
+    submit_one: 'Mark as acknowledged',
     submit_other: 'Acknowledge {{count}} alerts',
     acknowledgedToast_one: 'Alert acknowledged',
     acknowledgedToast_other: '{{count}} alerts acknowledged',

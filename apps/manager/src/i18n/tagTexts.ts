@@ -28,6 +28,10 @@ export const tagTexts = defineTranslations({
         title: "This tag can't be used",
         message: "This phone can't write to it. Use an NTAG213, 215 or 216 tag.",
       },
+      stale_code: {
+        title: "The zone's code just changed",
+        message: "This tag has the old code, which doesn't count. Write it again.",
+      },
       connection_lost: {
         title: 'The tag moved away',
         message: "Writing didn't finish. Try again and keep the phone still on the tag.",
@@ -36,8 +40,9 @@ export const tagTexts = defineTranslations({
     notRecorded:
       "The tag works, but the zone isn't marked as tagged yet. You don't need the tag to try again.",
     retryRecord: 'Mark as tagged',
-    progress_one: '{{taggedCount}} of {{count}} zone tagged',
-    progress_other: '{{taggedCount}} of {{count}} zones tagged',
+    recording: 'Saving',
+    allTagged: 'Every zone at this site has a tag.',
+    qrCode: 'QR code for {{zoneName}}',
     nextZone: 'Next: {{zoneName}}',
     nextZoneHint: 'Move the phone away from this tag first.',
     unavailable: {
@@ -80,6 +85,10 @@ export const tagTexts = defineTranslations({
         title: 'Esta etiqueta no sirve',
         message: 'Este teléfono no puede grabarla. Usa una etiqueta NTAG213, 215 o 216.',
       },
+      stale_code: {
+        title: 'El código de la zona acaba de cambiar',
+        message: 'Esta etiqueta tiene el código anterior, que ya no cuenta. Grábala de nuevo.',
+      },
       connection_lost: {
         title: 'La etiqueta se alejó',
         message: 'La grabación no terminó. Inténtalo de nuevo sin mover el teléfono.',
@@ -88,8 +97,9 @@ export const tagTexts = defineTranslations({
     notRecorded:
       'La etiqueta funciona, pero falta registrarla en la zona. No la necesitas para reintentar.',
     retryRecord: 'Registrar etiqueta',
-    progress_one: '{{taggedCount}} de {{count}} zona con etiqueta',
-    progress_other: '{{taggedCount}} de {{count}} zonas con etiqueta',
+    recording: 'Guardando',
+    allTagged: 'Todas las zonas de este sitio tienen etiqueta.',
+    qrCode: 'Código QR de {{zoneName}}',
     nextZone: 'Siguiente: {{zoneName}}',
     nextZoneHint: 'Antes, aleja el teléfono de esta etiqueta.',
     unavailable: {

@@ -1,14 +1,9 @@
 import type { Site, Slot } from '@tidystamp/domain';
-import {
-  List,
-  SectionTitle,
-  Skeleton,
-  spacing,
-  useCurrentTime,
-  useTimeFormatters,
-} from '@tidystamp/ui';
+import { List, SectionTitle, useCurrentTime, useTimeFormatters } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
+import { NextPageFooter } from '../../components/NextPageFooter';
 import type { PagedLiveQuery } from '../../hooks/usePagedLiveQuery';
+import { useRetryFailedQueries } from '../../hooks/useRefetch';
 import { AlertCard } from './AlertCard';
 import { buildAlertRows, type Alert } from './alertRows';
 
@@ -21,6 +16,7 @@ interface AlertListProps {
 export function AlertList({ alerts, sites, onAcknowledge }: AlertListProps): ReactNode {
   const now = useCurrentTime();
   const { formatDayLabel } = useTimeFormatters();
+  const retryFailedQueries = useRetryFailedQueries();
   return (
     <List
       data={buildAlertRows(alerts.query.data ?? [], sites, now, formatDayLabel)}
@@ -36,9 +32,10 @@ export function AlertList({ alerts, sites, onAcknowledge }: AlertListProps): Rea
       onRefresh={alerts.query.refetch}
       onEndReached={alerts.loadNextPage}
       ListFooterComponent={
-        alerts.hasNextPage && !alerts.query.isPaused ? <Skeleton count={1} /> : null
+        alerts.hasNextPage ? (
+          <NextPageFooter hasFailed={alerts.query.failureCount > 0} onRetry={retryFailedQueries} />
+        ) : null
       }
-      ListFooterComponentStyle={{ paddingTop: spacing.md }}
     />
   );
 }

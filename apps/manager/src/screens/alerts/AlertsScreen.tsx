@@ -1,16 +1,8 @@
-import {
-  Chip,
-  ChipRow,
-  createStylesHook,
-  FilterChip,
-  IconButton,
-  spacing,
-  useDisclosure,
-} from '@tidystamp/ui';
+import { Chip, FilterChip, IconButton, useDisclosure } from '@tidystamp/ui';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FilterBar } from '../../components/FilterBar';
 import { ManagerScreen } from '../../components/ManagerScreen';
 import { QueryFallback } from '../../components/QueryFallback';
 import { useAccount } from '../../hooks/useAccount';
@@ -27,20 +19,18 @@ import { AlertsEmptyState } from './AlertsEmptyState';
 
 export function AlertsScreen({ route }: DrawerEntryProps<'Alerts'>): ReactNode {
   const { t } = useTranslation('manager');
-  const styles = useStyles();
   const { isManager } = useAccount();
   const requireOnline = useOnlineAction();
   const sitesQuery = useSitesIncludingArchived();
   const sites = sitesQuery.data;
   const [status, setStatus] = useState<AlertStatus>('open');
-  const [selectedSiteId, setSelectedSiteId] = useState(route.params?.siteId ?? null);
-  const site = sites?.find(({ id }) => id === selectedSiteId);
-  const siteId = site?.id ?? null;
+  const [siteId, setSiteId] = useState(route.params?.siteId ?? null);
+  const site = sites?.find(({ id }) => id === siteId);
 
   // A tapped push navigates here again while the screen is still mounted.
   useEffect(() => {
     setStatus('open');
-    setSelectedSiteId(route.params?.siteId ?? null);
+    setSiteId(route.params?.siteId ?? null);
   }, [route.params]);
 
   const alerts = useAlerts({ status, siteId });
@@ -70,11 +60,7 @@ export function AlertsScreen({ route }: DrawerEntryProps<'Alerts'>): ReactNode {
     if (!slots || !sites) return <QueryFallback queries={[alerts.query, sitesQuery]} />;
     if (slots.length === 0) {
       return (
-        <AlertsEmptyState
-          status={status}
-          site={site}
-          onClearFilters={() => setSelectedSiteId(null)}
-        />
+        <AlertsEmptyState status={status} site={site} onClearFilters={() => setSiteId(null)} />
       );
     }
     return (
@@ -102,27 +88,25 @@ export function AlertsScreen({ route }: DrawerEntryProps<'Alerts'>): ReactNode {
         )
       }
     >
-      <View style={styles.filters}>
-        <ChipRow>
-          <Chip
-            label={openCount ? t('alerts.openWithCount', { count: openCount }) : t('alerts.open')}
-            isSelected={status === 'open'}
-            onPress={() => setStatus('open')}
-          />
-          <Chip
-            label={t('alerts.acknowledgedFilter')}
-            isSelected={status === 'acknowledged'}
-            onPress={() => setStatus('acknowledged')}
-          />
-          <FilterChip
-            title={t('shell.site')}
-            allLabel={t('shell.allSites')}
-            options={siteOptions}
-            value={siteId}
-            onChange={setSelectedSiteId}
-          />
-        </ChipRow>
-      </View>
+      <FilterBar>
+        <Chip
+          label={openCount ? t('alerts.openWithCount', { count: openCount }) : t('alerts.open')}
+          isSelected={status === 'open'}
+          onPress={() => setStatus('open')}
+        />
+        <Chip
+          label={t('alerts.acknowledgedFilter')}
+          isSelected={status === 'acknowledged'}
+          onPress={() => setStatus('acknowledged')}
+        />
+        <FilterChip
+          title={t('shell.site')}
+          allLabel={t('shell.allSites')}
+          options={siteOptions}
+          value={siteId}
+          onChange={setSiteId}
+        />
+      </FilterBar>
       {renderBody()}
       {selectedAlert && (
         <AcknowledgeSheet
@@ -135,15 +119,3 @@ export function AlertsScreen({ route }: DrawerEntryProps<'Alerts'>): ReactNode {
     </ManagerScreen>
   );
 }
-
-const useStyles = createStylesHook((palette) => ({
-  // The row stays in view and covers the top padding of the body under it.
-  filters: {
-    zIndex: 1,
-    marginBottom: -spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-    backgroundColor: palette.background,
-  },
-}));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Schedule } from '@tidystamp/domain';
 import { buildScheduleRequest } from '@tidystamp/domain/schedules';
-import { useConfirmation, useFailureMessage, useToast, type MenuAction } from '@tidystamp/ui';
+import { useToast, type MenuAction } from '@tidystamp/ui';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -9,6 +9,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useCallable } from '../../hooks/useCallable';
 import { useOnlineAction } from '../../hooks/useConnection';
+import { useDestructiveAction } from '../../hooks/useDestructiveAction';
+import { useFailureToast } from '../../hooks/useFailureToast';
 
 interface ScheduleActions {
   editAction: MenuAction;
@@ -20,33 +22,27 @@ export function useScheduleActions(schedule: Schedule): ScheduleActions {
   const { t } = useTranslation('manager');
   const navigation = useNavigation();
   const showToast = useToast();
-  const getFailureMessage = useFailureMessage();
-  const requestConfirmation = useConfirmation();
+  const showFailureToast = useFailureToast();
   const requireOnline = useOnlineAction();
   const saveSchedule = useCallable('saveSchedule');
   const deleteSchedule = useCallable('deleteSchedule');
   const { id: scheduleId, siteId, active } = schedule;
 
-  async function showOutcome(request: Promise<void>, successMessage: string): Promise<void> {
-    showToast(await request.then(() => successMessage, getFailureMessage));
-  }
+  const deletion = useDestructiveAction({
+    label: t('schedules.delete'),
+    title: t('schedules.deleteTitle'),
+    message: t('schedules.deleteMessage'),
+    onConfirm: async () => {
+      await deleteSchedule.mutateAsync({ scheduleId });
+      showToast(t('schedules.deletedToast'));
+    },
+  });
 
   function toggleActive(): Promise<void> {
-    return showOutcome(
-      saveSchedule.mutateAsync({ ...buildScheduleRequest(schedule), active: !active }),
-      t(active ? 'schedules.pausedToast' : 'schedules.resumedToast'),
-    );
-  }
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('schedules.deleteTitle'),
-      message: t('schedules.deleteMessage'),
-      confirmLabel: t('schedules.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await showOutcome(deleteSchedule.mutateAsync({ scheduleId }), t('schedules.deletedToast'));
+    const successMessage = t(active ? 'schedules.pausedToast' : 'schedules.resumedToast');
+    return saveSchedule
+      .mutateAsync({ ...buildScheduleRequest(schedule), active: !active })
+      .then(() => showToast(successMessage), showFailureToast);
   }
 
   const editAction = {
@@ -60,12 +56,7 @@ export function useScheduleActions(schedule: Schedule): ScheduleActions {
     icon: active ? Pause : Play,
     ...requireOnline(toggleActive),
   };
-  const deleteAction = {
-    label: t('schedules.delete'),
-    icon: Trash,
-    isDestructive: true,
-    ...requireOnline(confirmDeletion),
-  };
+  const deleteAction = { ...deletion, icon: Trash, isDestructive: true };
 
   return {
     editAction,
@@ -74,6 +65,6 @@ export function useScheduleActions(schedule: Schedule): ScheduleActions {
       schedule.zoneIds.length > 0
         ? [editAction, toggleAction, deleteAction]
         : [editAction, deleteAction],
-    isPending: saveSchedule.isPending || deleteSchedule.isPending,
+    isPending: saveSchedule.isPending || deletion.isLoading,
   };
 }
