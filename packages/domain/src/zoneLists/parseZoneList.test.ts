@@ -16,6 +16,8 @@ test.each([
   ['no-break spaces', formatLines((name) => name.replace(' ', '\u00A0'))],
   ['a byte order mark and decomposed accents', `\uFEFF${names.join('\n').normalize('NFD')}`],
   ['an empty last bullet', `${formatLines((name) => `- ${name}`)}\n- `],
+  ['bold names from a chat', formatLines((name) => `* **${name}**`)],
+  ['a code fence', ['```text', ...names, '```'].join('\n')],
   ['trailing commas', formatLines((name) => `${name},`)],
   ['spreadsheet cells beside empty ones', formatLines((name) => `\t${name}\t\t`)],
   ['quoted spreadsheet cells', names.map((name) => `"${name}"`).join('\r\n')],

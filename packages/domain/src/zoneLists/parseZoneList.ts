@@ -4,6 +4,9 @@ import { removeListMarkers } from './listMarkers';
 const LINE_BREAK = /[\r\n\v\f\u0085\u2028\u2029]/;
 /** A spreadsheet quotes a copied cell that holds a line break or a quote, and doubles the quote. */
 const QUOTED_CELL = /^[ \t]*"((?:[^"]|"")*)"[ \t,;]*$/gm;
+/** Chat apps copy formatting as Markdown. */
+const BOLD_TEXT = /(\*{1,2})([^*\s][^*\r\n]*)\1/g;
+const CODE_FENCE = /^```\w*$/gm;
 const TRAILING_SEPARATORS = /[\s,;]+$/;
 const COLUMN_HEADER =
   /^((zone|area|room|zona)s?|((zone|area|room) )?names?|nombres?( de( la)? zona)?):?$/;
@@ -21,6 +24,8 @@ function collapseWhitespace(name: string): string {
 export function parseZoneList(listText: string): string[] {
   const lines = normalizeText(listText)
     .replace(QUOTED_CELL, unquoteCell)
+    .replace(BOLD_TEXT, '$2')
+    .replace(CODE_FENCE, '')
     .split(LINE_BREAK)
     .map((line) => line.trim().replace(TRAILING_SEPARATORS, ''))
     .filter(Boolean);
