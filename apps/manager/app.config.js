@@ -15,5 +15,10 @@ module.exports = createAppConfig({
     es: { NFCReaderUsageDescription: 'Tidystamp graba el código de una zona en una etiqueta NFC.' },
   },
   android: { googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined },
-  plugins: [['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }]],
+  plugins: [
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'alerts' },
+    ],
+  ],
 });

@@ -1,6 +1,6 @@
 export * from './AccountQueryProvider';
 export type { BuildInfo } from './configuration';
 export { reportError } from './crashReporting';
-export * from './deviceLanguage';
+export * from './deviceLocale';
 export type { FirebaseClient } from './firebaseClient';
 export * from './networkState';

@@ -1,5 +1,1 @@
-import { getCalendars } from 'expo-localization';
-
-export function getDeviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
-}
+export { getDeviceTimeZone } from '@tidystamp/client';

@@ -9,23 +9,25 @@ interface DiscardGuard {
 }
 
 /** Asks before the screen is left with edits: by its button, Android back or an iOS swipe. */
-export function useDiscardGuard(hasUnsavedEdits: boolean): DiscardGuard {
+export function useDiscardGuard(hasUnsavedEdits: boolean, onDiscard?: () => void): DiscardGuard {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const isDisabled = useRef(false);
 
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {
-    const mayLeave =
-      isDisabled.current ||
-      (await requestConfirmation({
+    if (!isDisabled.current) {
+      const isConfirmed = await requestConfirmation({
         title: t('discard.title'),
         message: t('discard.message'),
         confirmLabel: t('discard.confirm'),
         cancelLabel: t('discard.cancel'),
         isDestructive: true,
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+      });
+      if (!isConfirmed) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return {

@@ -1,6 +1,10 @@
 import type { Language } from '@tidystamp/domain';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 export function getDeviceLanguage(): Language {
   return getLocales()[0].languageCode === 'es' ? 'es' : 'en';
+}
+
+export function getDeviceTimeZone(): string {
+  return getCalendars()[0].timeZone ?? 'UTC';
 }
