@@ -20,6 +20,10 @@ service cloud.firestore {
       return getCaller().role == 'manager';
     }
 
+    function isSiteCollection(name) {
+      return name in ['sites', 'siteRevisions', 'zones', 'scans', 'schedules', 'slots', 'issues'];
+    }
+
     function changesOnly(fieldNames) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fieldNames);
     }
@@ -58,7 +62,7 @@ service cloud.firestore {
     }
 
     match /{collectionName}/{recordId} {
-      allow read: if collectionName in ['sites', 'zones', 'scans', 'schedules', 'slots', 'issues']
+      allow read: if isSiteCollection(collectionName)
         && isInOrganization(resource.data.orgId)
         && (isManager() || resource.data.siteId in getCaller().siteIds);
     }

@@ -57,6 +57,7 @@ export async function deleteOrganization(
   await deleteRecords(database.photoUploads, deletePhotos);
   await deleteRecords(database.issues, deletePhotos);
   await deleteRecords(database.emailQuotas);
+  await deleteRecords(database.siteRevisions);
 
   await database.firestore
     .batch()

@@ -3,6 +3,7 @@ import { authenticateManager } from '../callables/authentication';
 import { defineCallable } from '../callables/defineCallable';
 import { createNotFoundError, getSnapshots } from '../database/reads';
 import { updateOptimistically } from '../database/writes';
+import { incrementSiteRevision } from '../sites/incrementSiteRevision';
 
 /** Skips a slot that is not missed, since a late scan can complete it while the list is open. */
 export const acknowledgeAlerts = defineCallable(
@@ -17,6 +18,10 @@ export const acknowledgeAlerts = defineCallable(
       slot.status === 'missed'
         ? { acknowledgedBy: caller.id, missReason: missReason ?? slot.missReason }
         : null,
+    );
+    const siteIds = uniq(snapshots.map((snapshot): string => snapshot.get('siteId')));
+    await Promise.all(
+      siteIds.map((siteId) => incrementSiteRevision(database, { orgId: caller.orgId, siteId })),
     );
   },
 );

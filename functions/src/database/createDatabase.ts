@@ -27,6 +27,7 @@ export function createDatabase(firestore: Firestore): Database {
     schedules: getCollection('schedules'),
     slots: getCollection('slots'),
     issues: getCollection('issues'),
+    siteRevisions: getCollection('siteRevisions'),
     tagTokens: getCollection('tagTokens'),
     invites: getCollection('invites'),
     emailQuotas: getCollection('emailQuotas'),

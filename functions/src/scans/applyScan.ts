@@ -2,6 +2,7 @@ import type { Member, Scan, Zone } from '@tidystamp/domain';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Database } from '../database/createDatabase';
 import { updateOptimistically } from '../database/writes';
+import { incrementSiteRevision } from '../sites/incrementSiteRevision';
 import { getCompletionChanges } from '../slots/slotCompletion';
 
 async function completeSlots(database: Database, scan: Scan): Promise<void> {
@@ -39,4 +40,6 @@ export async function applyScan(
       isLatestScan(member) ? { lastScanAt: scan.scannedAt } : null,
     ),
   ]);
+  const zone = zoneSnapshot.data();
+  if (zone) await incrementSiteRevision(database, zone);
 }

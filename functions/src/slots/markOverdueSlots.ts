@@ -6,6 +6,7 @@ import { getSnapshots } from '../database/reads';
 import { updateOptimistically } from '../database/writes';
 import type { InvocationContext } from '../dependencies';
 import { groupById } from '../groupById';
+import { incrementSiteRevision } from '../sites/incrementSiteRevision';
 import { findCompletionChanges, listScansDuringSlots } from './slotCompletion';
 
 const PAGE_SIZE = 5_000;
@@ -36,6 +37,7 @@ async function markSiteSlots(
     const missedAt = getCurrentTime();
     return findCompletionChanges(slot, scans) ?? { status: 'missed', missedAt, zoneName };
   });
+  if (slots[0]) await incrementSiteRevision(database, slots[0]);
 }
 
 /** Marks each overdue slot done when a stored scan lies in it, and missed otherwise. */

@@ -8,6 +8,7 @@ import { getOwnedRecords, getRecord, getSnapshots } from '../database/reads';
 import type { StoredSchedule } from '../database/serverRecords';
 import { catchWriteConflict, updateOptimistically, WRITE_BATCH_SIZE } from '../database/writes';
 import type { InvocationContext } from '../dependencies';
+import { incrementSiteRevision } from '../sites/incrementSiteRevision';
 import { diffSlots } from './diffSlots';
 import { getGenerationCutoff, planSlots } from './planSlots';
 import { findCompletionChanges, listScansDuringSlots } from './slotCompletion';
@@ -79,6 +80,7 @@ async function attemptSync(
   if (!(await commitSlotWrites(database, scheduleSnapshot, slotWrites))) return false;
 
   await creditExistingScans(database, plan.slots);
+  if (slotWrites.length > 0) await incrementSiteRevision(database, site);
   const writeResult = await catchWriteConflict(
     scheduleSnapshot.ref.update(
       { slotsGeneratedUntil: plan.slotsGeneratedUntil, unappliedChangeAt: null },

@@ -8,6 +8,7 @@ import {
   getSnapshots,
   getUnarchivedRecord,
 } from '../database/reads';
+import { incrementSiteRevision } from '../sites/incrementSiteRevision';
 import { issueTagToken } from './issueTagToken';
 import { listActiveZones } from './listActiveZones';
 
@@ -39,11 +40,11 @@ function assertZoneWritable(snapshot: DocumentSnapshot<Zone>, orgId: string, sit
 }
 
 /** Creates or updates all of `zones`, or none. An existing zone keeps its tag token. */
-export function upsertZones(
+export async function upsertZones(
   { siteId, zones }: CallableRequest<'createZones'>,
   { database, caller: { orgId } }: CallContext<User>,
 ): Promise<void> {
-  return database.firestore.runTransaction(async (transaction) => {
+  await database.firestore.runTransaction(async (transaction) => {
     await getUnarchivedRecord(database.sites.doc(siteId), orgId, transaction);
     const zoneIds = zones.map(({ zoneId }) => zoneId);
     const references = zoneIds.map((zoneId) => database.zones.doc(zoneId));
@@ -76,4 +77,5 @@ export function upsertZones(
       }
     }
   });
+  await incrementSiteRevision(database, { orgId, siteId });
 }

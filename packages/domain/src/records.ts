@@ -174,11 +174,20 @@ export interface Issue {
   resolvedAt: Date | null;
 }
 
+/** `revision` rises when a site's zone, scan or slot counts may have changed. `id` is the site's. */
+export interface SiteRevision {
+  id: string;
+  orgId: string;
+  siteId: string;
+  revision: number;
+}
+
 /** The collections that clients read. Every document also stores its `id` as a field. */
 export interface RecordsByCollection {
   organizations: Organization;
   users: User;
   sites: Site;
+  siteRevisions: SiteRevision;
   zones: Zone;
   members: Member;
   scans: Scan;

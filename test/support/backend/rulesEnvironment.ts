@@ -8,7 +8,15 @@ import { RULES_TEST_PROJECT_ID } from './emulatorProjects';
 
 // Importing this module loads firestore.rules and one organization's records before the file's tests.
 
-export const SITE_COLLECTIONS = ['sites', 'zones', 'scans', 'schedules', 'slots', 'issues'];
+export const SITE_COLLECTIONS = [
+  'sites',
+  'siteRevisions',
+  'zones',
+  'scans',
+  'schedules',
+  'slots',
+  'issues',
+];
 export const SERVER_COLLECTIONS = [
   'tagTokens',
   'invites',
