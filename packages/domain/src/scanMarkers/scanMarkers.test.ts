@@ -1,0 +1,124 @@
+import { findRapidScanIds, listScanMarkers } from './scanMarkers';
+
+const MINUTE_MS = 60_000;
+const RECEIVED_AT = new Date('2027-01-09T15:00:00Z');
+
+/** A scan that waited `uploadDelayMs` on a phone whose clock is `clockOffsetMs` ahead. */
+function buildTiming({ uploadDelayMs = 0, clockOffsetMs = 0 }) {
+  const scannedAt = new Date(RECEIVED_AT.getTime() - uploadDelayMs + (clockOffsetMs ?? 0));
+  return { scannedAt, receivedAt: RECEIVED_AT, clockOffsetMs };
+}
+
+function buildVisit(zoneId, scannedAtMs, memberId = 'rosa') {
+  return { id: `${zoneId}@${scannedAtMs}`, zoneId, memberId, scannedAt: new Date(scannedAtMs) };
+}
+
+describe('listScanMarkers', () => {
+  test.each([
+    [15 * MINUTE_MS, []],
+    [15 * MINUTE_MS + 1, [{ type: 'late_upload', durationMs: 15 * MINUTE_MS + 1 }]],
+  ])('an upload delay of %i ms gives %j', (uploadDelayMs, expectedMarkers) => {
+    expect(listScanMarkers(buildTiming({ uploadDelayMs }), false)).toEqual(expectedMarkers);
+  });
+
+  test.each([
+    [5 * MINUTE_MS, []],
+    [5 * MINUTE_MS + 1, [{ type: 'clock_ahead', durationMs: 5 * MINUTE_MS + 1 }]],
+    [-5 * MINUTE_MS, []],
+    [-5 * MINUTE_MS - 1, [{ type: 'clock_behind', durationMs: 5 * MINUTE_MS + 1 }]],
+  ])('a clock offset of %i ms gives %j', (clockOffsetMs, expectedMarkers) => {
+    expect(listScanMarkers(buildTiming({ clockOffsetMs }), false)).toEqual(expectedMarkers);
+  });
+
+  test('a slow clock alone is not a late upload', () => {
+    const markers = listScanMarkers(buildTiming({ clockOffsetMs: -60 * MINUTE_MS }), false);
+
+    expect(markers.map((marker) => marker.type)).toEqual(['clock_behind']);
+  });
+
+  test('a scan without a clock offset can be a late upload', () => {
+    const timing = buildTiming({ uploadDelayMs: 40 * MINUTE_MS, clockOffsetMs: null });
+
+    expect(listScanMarkers(timing, false)).toEqual([
+      { type: 'late_upload', durationMs: 40 * MINUTE_MS },
+    ]);
+  });
+
+  test('lists the clock first and the upload delay last', () => {
+    const timing = buildTiming({ uploadDelayMs: 40 * MINUTE_MS, clockOffsetMs: 8 * MINUTE_MS });
+
+    const markerTypes = listScanMarkers(timing, true).map((marker) => marker.type);
+
+    expect(markerTypes).toEqual(['clock_ahead', 'rapid_scans', 'late_upload']);
+  });
+});
+
+describe('findRapidScanIds', () => {
+  test.each([
+    [
+      'three zones in exactly 30 seconds',
+      [
+        ['a', 0],
+        ['b', 15_000],
+        ['c', 30_000],
+      ],
+      3,
+    ],
+    [
+      'three zones in 30.001 seconds',
+      [
+        ['a', 0],
+        ['b', 15_000],
+        ['c', 30_001],
+      ],
+      0,
+    ],
+    [
+      'three scans of two zones',
+      [
+        ['a', 0],
+        ['b', 1],
+        ['a', 2],
+      ],
+      0,
+    ],
+    [
+      'three zones by two members',
+      [
+        ['a', 0],
+        ['b', 1],
+        ['c', 2, 'dan'],
+      ],
+      0,
+    ],
+    [
+      'two zones and an unknown label',
+      [
+        ['a', 0],
+        ['b', 1],
+        [null, 2],
+      ],
+      0,
+    ],
+    [
+      'three zones around the scan of another member',
+      [
+        ['a', 0],
+        ['b', 1],
+        ['d', 2, 'dan'],
+        ['c', 3],
+      ],
+      3,
+    ],
+  ])('%s', (_description, visits, expectedCount) => {
+    expect(findRapidScanIds(visits.map((visit) => buildVisit(...visit))).size).toBe(expectedCount);
+  });
+
+  test('marks only the scans inside the window, in any input order', () => {
+    const rapidVisits = [buildVisit('c', 60_000), buildVisit('a', 40_000), buildVisit('b', 50_000)];
+
+    const scanIds = findRapidScanIds([buildVisit('e', 95_000), ...rapidVisits, buildVisit('d', 0)]);
+
+    expect(scanIds).toEqual(new Set(rapidVisits.map((visit) => visit.id)));
+  });
+});
