@@ -1,0 +1,34 @@
+import type { MemberAssignments } from '@tidystamp/domain';
+import { useMemo } from 'react';
+import type { UploadItem, ZoneSummary } from '../services/uploads/uploadItems';
+import { useAssignments } from './useAssignments';
+
+interface ZoneDirectory {
+  /** Grouped by site. */
+  zones: ZoneSummary[];
+  findZoneByHash: (tagTokenHash: string) => ZoneSummary | null;
+  /** Also names a scan whose label the phone learned of after scanning it. */
+  findItemZone: (item: UploadItem) => ZoneSummary | null;
+}
+
+function buildZoneDirectory({ sites = [], zones = [] }: Partial<MemberAssignments>): ZoneDirectory {
+  const zonesByHash = new Map<string, ZoneSummary>();
+  for (const { id: siteId, name: siteName, timeZone } of sites) {
+    for (const { id, name, type, tagTokenHash } of zones.filter((zone) => zone.siteId === siteId)) {
+      zonesByHash.set(tagTokenHash, { id, name, type, siteId, siteName, timeZone });
+    }
+  }
+
+  const findZoneByHash = (hash: string): ZoneSummary | null => zonesByHash.get(hash) ?? null;
+  return {
+    zones: [...zonesByHash.values()],
+    findZoneByHash,
+    findItemZone: (item) =>
+      item.kind === 'scan' ? (item.zone ?? findZoneByHash(item.tagTokenHash)) : item.zone,
+  };
+}
+
+export function useZoneDirectory(): ZoneDirectory {
+  const assignments = useAssignments();
+  return useMemo(() => buildZoneDirectory(assignments ?? {}), [assignments]);
+}

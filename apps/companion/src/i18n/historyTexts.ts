@@ -1,0 +1,43 @@
+import { defineTranslations } from '@tidystamp/ui/translations';
+
+export const historyTexts = defineTranslations({
+  en: {
+    title: 'History',
+    titleWithUnsent: 'History, {{count}} not sent',
+    emptyTitle: 'Nothing here yet',
+    emptyMessage: 'Your scans and reports from the last seven days show here.',
+    loadFailed: "Your phone couldn't open what it has saved. Nothing was deleted.",
+    unknownZone: 'Unknown label',
+    photoCount_one: '{{count}} photo',
+    photoCount_other: '{{count}} photos',
+    sendNow: 'Send now',
+    sending_one: 'Sending, {{count}} left',
+    sending_other: 'Sending, {{count}} left',
+    offlineToast: "You're offline. Everything will be sent when you connect.",
+    unreadable_one: "{{count}} saved scan or report can't be read. Tell your manager.",
+    unreadable_other: "{{count}} saved scans or reports can't be read. Tell your manager.",
+    delete: 'Delete',
+    deleteTitle: 'Delete without sending?',
+    deleteMessage: 'Your manager will never receive it.',
+  },
+  es: {
+    title: 'Historial',
+    titleWithUnsent: 'Historial, {{count}} sin enviar',
+    emptyTitle: 'Aún no hay nada',
+    emptyMessage: 'Aquí verás tus escaneos y reportes de los últimos siete días.',
+    loadFailed: 'Tu teléfono no pudo abrir lo que tiene guardado. No se borró nada.',
+    unknownZone: 'Etiqueta desconocida',
+    photoCount_one: '{{count}} foto',
+    photoCount_other: '{{count}} fotos',
+    sendNow: 'Enviar ahora',
+    sending_one: 'Enviando, falta {{count}}',
+    sending_other: 'Enviando, faltan {{count}}',
+    offlineToast: 'No tienes conexión. Todo se enviará cuando te conectes.',
+    unreadable_one: 'No se puede leer {{count}} escaneo o reporte guardado. Avisa a tu gerente.',
+    unreadable_other:
+      'No se pueden leer {{count}} escaneos o reportes guardados. Avisa a tu gerente.',
+    delete: 'Eliminar',
+    deleteTitle: '¿Eliminar sin enviar?',
+    deleteMessage: 'Tu gerente nunca lo recibirá.',
+  },
+});

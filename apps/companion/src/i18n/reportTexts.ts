@@ -1,0 +1,52 @@
+import { defineTranslations } from '@tidystamp/ui/translations';
+
+export const reportTexts = defineTranslations({
+  en: {
+    title: 'Report a problem',
+    zone: 'Zone',
+    text: "What's wrong?",
+    placeholder: 'Write here, or tap a phrase below',
+    characterCount: '{{length}} of {{limit}} characters',
+    phrases: {
+      supplies: 'Out of supplies',
+      broken: 'Something is broken',
+      noAccess: "I couldn't get in",
+    },
+    photos: 'Photos ({{photoCount}} of {{limit}})',
+    photo: 'Photo {{photoNumber}}',
+    removePhoto: 'Remove photo {{photoNumber}}',
+    takePhoto: 'Take photo',
+    choosePhotos: 'Choose photos',
+    addingPhoto: 'Adding photo',
+    photoFailures: {
+      camera_denied: "To take a photo, allow the camera in your phone's settings.",
+      limit_reached: 'A report can have {{limit}} photos. Remove one to add another.',
+      not_added: "We couldn't add that photo. Try another, or free up some space.",
+    },
+    send: 'Send report',
+    queued: 'Report saved. It goes to your manager automatically.',
+    notSaved: "Your phone couldn't save the report. Free up some space and try again.",
+  },
+  es: {
+    title: 'Reportar un problema',
+    zone: 'Zona',
+    text: '¿Qué pasa?',
+    placeholder: 'Escribe aquí o toca una frase de abajo',
+    characterCount: '{{length}} de {{limit}} caracteres',
+    phrases: { supplies: 'Faltan insumos', broken: 'Algo está roto', noAccess: 'No pude entrar' },
+    photos: 'Fotos ({{photoCount}} de {{limit}})',
+    photo: 'Foto {{photoNumber}}',
+    removePhoto: 'Quitar foto {{photoNumber}}',
+    takePhoto: 'Tomar foto',
+    choosePhotos: 'Elegir fotos',
+    addingPhoto: 'Agregando foto',
+    photoFailures: {
+      camera_denied: 'Para tomar una foto, permite la cámara en los ajustes del teléfono.',
+      limit_reached: 'Un reporte puede tener {{limit}} fotos. Quita una para agregar otra.',
+      not_added: 'No pudimos agregar esa foto. Prueba con otra o libera espacio.',
+    },
+    send: 'Enviar reporte',
+    queued: 'Reporte guardado. Se envía automáticamente a tu gerente.',
+    notSaved: 'Tu teléfono no pudo guardar el reporte. Libera espacio e inténtalo de nuevo.',
+  },
+});

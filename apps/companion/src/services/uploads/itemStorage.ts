@@ -1,0 +1,47 @@
+import { attempt } from 'es-toolkit/util';
+import { issueItemSchema, scanItemSchema, type UploadItem } from './uploadItems';
+
+/** Unsent items outlive app updates: a new version must keep reading every earlier one. */
+const FORMAT_VERSION = 1;
+
+/** The subset of AsyncStorage that the queue uses. */
+export interface KeyValueStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+interface StoredItems {
+  items: UploadItem[];
+  /** Values that are not valid items. They stay in storage. */
+  unreadableCount: number;
+}
+
+function buildItemKey(memberId: string, itemId: string): string {
+  return `upload:${memberId}:${itemId}`;
+}
+
+function parseItem(storedText: string | null): UploadItem | null {
+  const [, envelope] = attempt(() => JSON.parse(storedText ?? ''));
+  if (envelope?.formatVersion !== FORMAT_VERSION) return null;
+  const schema = envelope.item?.kind === 'scan' ? scanItemSchema : issueItemSchema;
+  return schema.isValidSync(envelope.item, { strict: true }) ? envelope.item : null;
+}
+
+export async function readItems(storage: KeyValueStorage, memberId: string): Promise<StoredItems> {
+  const keyPrefix = buildItemKey(memberId, '');
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
+  const items = entries.flatMap(([, storedText]) => parseItem(storedText) ?? []);
+  return { items, unreadableCount: entries.length - items.length };
+}
+
+export function writeItem(storage: KeyValueStorage, item: UploadItem): Promise<void> {
+  const storedText = JSON.stringify({ formatVersion: FORMAT_VERSION, item });
+  return storage.setItem(buildItemKey(item.memberId, item.id), storedText);
+}
+
+export function removeItem(storage: KeyValueStorage, item: UploadItem): Promise<void> {
+  return storage.removeItem(buildItemKey(item.memberId, item.id));
+}
