@@ -28,6 +28,11 @@ export function extractPdfText(pdfBytes) {
   return runProgram('pdftotext', ['-layout', '-', '-'], pdfBytes).replace(/ +/g, ' ');
 }
 
+/** In drawing order. `extractPdfText` can move a glyph of a fallback font to a line of its own. */
+export function extractRawPdfText(pdfBytes) {
+  return runProgram('pdftotext', ['-raw', '-', '-'], pdfBytes).replace(/\s+/g, ' ');
+}
+
 /** Returns one PNG buffer for each page. */
 export function renderPdfPages(pdfBytes, dotsPerInch = 150) {
   return runInTemporaryDirectory((directory) => {
