@@ -3,6 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { reportError } from '@tidystamp/client';
 import { getFailureReason, LIMITS, type LocalDateRange, type Site } from '@tidystamp/domain';
 import { useFailureMessage } from '@tidystamp/ui';
+import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { loadPdfPrinter } from '../device/loadPdfPrinter';
@@ -34,19 +35,20 @@ export function useReportPreview(sites: Site[], range: LocalDateRange): UseQuery
 interface ReportSharing {
   /** Null unless a report is being generated. */
   progress: ReportProgress | null;
+  /** Null again as soon as the request changes. */
   failureMessage: string | null;
-  shareReport: (request: ReportRequest) => Promise<void>;
+  shareReport: () => Promise<void>;
   cancelReport: () => void;
 }
 
 /** Generates one report at a time and opens the share sheet. Unmounting cancels it. */
-export function useReportSharing(): ReportSharing {
+export function useReportSharing(request: ReportRequest): ReportSharing {
   const { t, i18n } = useTranslation('manager');
   const { app } = useAccount().scope;
   const { documents } = useDependencies().deviceAdapters;
   const getFailureMessage = useFailureMessage();
   const [progress, setProgress] = useState<ReportProgress | null>(null);
-  const [failure, setFailure] = useState<unknown>(null);
+  const [failure, setFailure] = useState<{ error: unknown; request: ReportRequest } | null>(null);
   const activeController = useRef<AbortController | null>(null);
 
   useEffect(() => () => activeController.current?.abort(), []);
@@ -62,7 +64,7 @@ export function useReportSharing(): ReportSharing {
     resetJob();
   }
 
-  async function shareReport(request: ReportRequest): Promise<void> {
+  async function shareReport(): Promise<void> {
     if (activeController.current) return;
     activeController.current = new AbortController();
     const { signal } = activeController.current;
@@ -77,7 +79,7 @@ export function useReportSharing(): ReportSharing {
       await documents.shareFile(file);
     } catch (error) {
       if (signal.aborted) return;
-      setFailure(error);
+      setFailure({ error, request });
       const isExpected =
         error instanceof ReportLimitError || getFailureReason(error) !== 'unexpected_error';
       if (!isExpected) reportError(error);
@@ -92,6 +94,7 @@ export function useReportSharing(): ReportSharing {
       : getFailureMessage(error);
   }
 
-  const failureMessage = failure === null ? null : describeFailure(failure);
+  const failureMessage =
+    failure && isEqual(failure.request, request) ? describeFailure(failure.error) : null;
   return { progress, failureMessage, shareReport, cancelReport };
 }

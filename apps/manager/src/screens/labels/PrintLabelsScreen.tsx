@@ -13,7 +13,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ManagerScreen } from '../../components/ManagerScreen';
-import { QueryFallback } from '../../components/QueryFallback';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useAccount } from '../../hooks/useAccount';
 import { useOnlineAction } from '../../hooks/useConnection';
 import { useShareLabels } from '../../hooks/useLabels';
@@ -34,7 +34,13 @@ export function PrintLabelsScreen({
   const site = siteQuery.data;
   const zones = zonesQuery.data;
 
-  if (site && zones && zones.length > 0) return <LabelForm site={site} zones={zones} />;
+  if (!site || site.archived || !zones) {
+    const queries = [siteQuery, zonesQuery];
+    return (
+      <UnavailableScreen title={t('labels.title')} navigationButton="back" queries={queries} />
+    );
+  }
+  if (zones.length > 0) return <LabelForm site={site} zones={zones} />;
 
   const addZonesAction = {
     label: t('labels.addZones'),
@@ -43,18 +49,14 @@ export function PrintLabelsScreen({
   };
   return (
     <ManagerScreen title={t('labels.title')} navigationButton="back">
-      {zones?.length === 0 ? (
-        <ScrollContent>
-          <EmptyState
-            icon={Printer}
-            title={t('labels.emptyTitle')}
-            message={t('labels.emptyMessage')}
-            action={isManager ? addZonesAction : undefined}
-          />
-        </ScrollContent>
-      ) : (
-        <QueryFallback queries={[siteQuery, zonesQuery]} count={2} />
-      )}
+      <ScrollContent>
+        <EmptyState
+          icon={Printer}
+          title={t('labels.emptyTitle')}
+          message={t('labels.emptyMessage')}
+          action={isManager ? addZonesAction : undefined}
+        />
+      </ScrollContent>
     </ManagerScreen>
   );
 }

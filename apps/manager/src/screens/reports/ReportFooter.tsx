@@ -11,7 +11,7 @@ import type { ReportProgress, ReportRequest } from '../../services/reportGenerat
 export function ReportFooter({ request }: { request: ReportRequest }): ReactNode {
   const { t } = useTranslation('manager');
   const requireOnline = useOnlineAction();
-  const { progress, failureMessage, shareReport, cancelReport } = useReportSharing();
+  const { progress, failureMessage, shareReport, cancelReport } = useReportSharing(request);
   return (
     <>
       {failureMessage !== null && <Notice message={failureMessage} />}
@@ -20,7 +20,7 @@ export function ReportFooter({ request }: { request: ReportRequest }): ReactNode
         label={progress ? t(`reports.progress.${progress.stage}`) : t('reports.create')}
         icon={Share2}
         isLoading={progress !== null}
-        {...requireOnline(() => shareReport(request))}
+        {...requireOnline(shareReport)}
       />
     </>
   );

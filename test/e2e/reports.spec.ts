@@ -1,0 +1,111 @@
+import { buildTagUri } from '@tidystamp/domain';
+import { unzipSync } from 'fflate';
+import {
+  createCleaner,
+  createManager,
+  createSite,
+  createZone,
+  submitScan,
+} from '../../dev/data/builders';
+import { writeZoneRecords } from '../support/backend/reportFixtures';
+import { downloadFile } from '../support/browser/downloadFile';
+import { expect, getButton, test } from '../support/browser/fixtures';
+import { openDrawerEntry, signIn } from '../support/browser/managerApp';
+import { openCard, selectMenuEntry } from '../support/browser/siteScreens';
+import { decodeQrCodes, extractPdfText, renderPdfPages } from '../support/pdf';
+import { buildReportScan } from '../support/reportRecords';
+import { readWorkbookRows } from '../support/reports';
+
+async function createScannedSite() {
+  const manager = await createManager();
+  const site = await createSite(manager);
+  await submitScan(await createCleaner(manager, [site]), await createZone(manager, site));
+  return { manager, site };
+}
+
+async function openReports(page, account) {
+  await signIn(page, account);
+  await openDrawerEntry(page, 'Reports');
+}
+
+test('an English app shares a Spanish certificate with a readable name', async ({ page }) => {
+  await openReports(page, (await createScannedSite()).manager);
+
+  await page.getByRole('radio', { name: 'Español' }).click();
+  const { fileName, bytes } = await downloadFile(getButton(page, 'Create and share'));
+
+  expect(fileName).toMatch(/^Certificado de limpieza - Gym North - [\d-]{10} a [\d-]{10}\.pdf$/);
+  expect(extractPdfText(bytes)).toMatch(/Por zona[^]*Lobby Rosa Ortega QR/);
+});
+
+test('All sites shares one zip with a certificate for each site', async ({ page }) => {
+  const { manager } = await createScannedSite();
+  await createSite(manager, { name: 'Harbor Offices' });
+  await openReports(page, manager);
+
+  await getButton(page, 'Site: Gym North').click();
+  await page.getByRole('radio', { name: 'All sites' }).click();
+  const { bytes } = await downloadFile(getButton(page, 'Create and share'));
+
+  expect(Object.values(unzipSync(bytes)).map(extractPdfText)).toEqual([
+    expect.stringMatching(/Gym North[^]*Rosa Ortega/),
+    expect.stringMatching(/Harbor Offices[^]*No cleanings recorded/),
+  ]);
+});
+
+test("on a phone in New York, a Tokyo site's last month follows Tokyo time", async ({ page }) => {
+  const manager = await createManager();
+  const zone = await createZone(manager, await createSite(manager, { timeZone: 'Asia/Tokyo' }));
+  const offsetMs = 9 * 3_600_000;
+  const tokyoNow = new Date(Date.now() + offsetMs);
+  const monthStarts = [-1, 0].map(
+    (monthOffset) =>
+      Date.UTC(tokyoNow.getUTCFullYear(), tokyoNow.getUTCMonth() + monthOffset) - offsetMs,
+  );
+  const instants = monthStarts.flatMap((monthStartMs) => [monthStartMs - 1_000, monthStartMs]);
+  await writeZoneRecords(
+    'scans',
+    zone,
+    instants.map((instant) => buildReportScan(instant)),
+  );
+  await openReports(page, manager);
+
+  await page.getByRole('radio', { name: 'Last month' }).click();
+  await page.getByRole('radio', { name: 'Excel log' }).click();
+  const { bytes } = await downloadFile(getButton(page, 'Create and share'));
+
+  const timeColumn = (await readWorkbookRows(bytes)).map((row) => row[1]);
+  expect(timeColumn).toEqual(['Time (Tokyo)', '00:00:00', '23:59:59']);
+});
+
+test('a connection lost during the read gives an error and no file', async ({ page }) => {
+  await openReports(page, (await createScannedSite()).manager);
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download));
+  await page.route(/:runQuery/, (route) => route.abort());
+
+  await getButton(page, 'Create and share').click();
+
+  await expect(page.getByText("We can't reach Tidystamp.")).toBeVisible();
+  expect(downloads).toEqual([]);
+});
+
+test('Print labels prints only the selected zones', async ({ page }) => {
+  const { manager, site } = await createScannedSite();
+  const selectedZones = [
+    await createZone(manager, site, { name: 'Kitchen' }),
+    await createZone(manager, site, { name: 'Studio' }),
+  ];
+  await signIn(page, manager);
+  await openCard(page, 'Gym North');
+  await selectMenuEntry(page, 'Print all labels');
+
+  await getButton(page, 'Zones: All 3 zones').click();
+  await page.getByRole('checkbox', { name: 'Lobby' }).click();
+  await getButton(page, 'Done').click();
+  const { bytes } = await downloadFile(getButton(page, 'Print / Share 2 labels'));
+
+  expect(renderPdfPages(bytes).flatMap(decodeQrCodes).sort()).toEqual(
+    selectedZones.map((zone) => buildTagUri(zone.tagToken)).sort(),
+  );
+});
