@@ -1,5 +1,4 @@
 import { getFailureReason, LIMITS } from '@tidystamp/domain';
-import { setLogLevel } from 'firebase/firestore/lite';
 import { REPORT_PAGE_SIZE } from '../../apps/manager/src/services/reportReads';
 import { createSite } from '../../dev/data/builders';
 import {
@@ -15,7 +14,6 @@ const realFetch = fetch;
 let fixture;
 
 beforeAll(async () => {
-  setLogLevel('silent');
   fixture = await createReportFixture();
   const scans = Array.from({ length: SCAN_COUNT }, () => buildReportScan('2026-03-09T12:00-04:00'));
   await writeZoneRecords('scans', fixture.zone, scans);

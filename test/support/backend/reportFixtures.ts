@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore/lite';
 import { randomUUID } from 'node:crypto';
 import { managerAreas } from '../../../apps/manager/src/i18n/managerAreas';
 import { generateReport } from '../../../apps/manager/src/services/reportGeneration';
@@ -11,6 +12,9 @@ import { LOOPBACK_HOST } from '../../../dev/environment';
 import { connectFirestoreToEmulator } from '../../../dev/manager/connectFirestoreToEmulator';
 import { createI18n } from '../../../packages/ui/src/i18n/createI18n';
 import { createChromiumPrinter } from '../reports';
+
+// The SDK logs each failed request in full, and these tests cause failures on purpose.
+setLogLevel('silent');
 
 /** New York moves from UTC-5 to UTC-4 on March 8. */
 export const DST_WEEK = { startDate: '2026-03-05', endDate: '2026-03-11' };

@@ -65,8 +65,9 @@ function deleteSharedFiles(): void {
 
 export const phoneDocuments: Documents = {
   readAssetAsBase64,
-  // Each print job holds a web view, and Android rejects a share while another is open.
+  // Each print job holds a web view with the whole document in memory.
   renderPdf: limitAsync(renderPdf, 1),
-  shareFile: limitAsync(shareFile, 1),
+  // Android rejects a share while another is open; iOS presents one sheet over the other.
+  shareFile: Platform.OS === 'android' ? limitAsync(shareFile, 1) : shareFile,
   deleteSharedFiles,
 };

@@ -41,8 +41,8 @@ h2 + .note { break-after: avoid; }
 table + table { margin-top: 10pt; }
 thead { break-inside: avoid; break-after: avoid; }
 tr, td { break-inside: avoid; }
-th, td { padding: 5pt 7pt; text-align: left; vertical-align: top; }
-th { background: ${palette.primaryTint}; color: ${palette.primary}; }
+th, td { padding: 4pt 0 4pt 7pt; text-align: left; vertical-align: top; }
+th { background: ${palette.primaryTint}; color: ${palette.primary}; overflow-wrap: normal; }
 td { border-bottom: 0.75pt solid ${palette.divider}; }
 .date { margin-right: 4pt; color: ${palette.textSecondary}; }
 .window { white-space: nowrap; }
