@@ -4,6 +4,7 @@ import path from 'node:path';
 import { createManager, createSite, createZone } from '../../dev/data/builders';
 import { seedCompany } from '../../dev/data/seedCompany';
 import { PORTS } from '../../dev/environment';
+import { pressCalendarDay } from '../support/browser/calendar';
 import { captureScreen } from '../support/browser/captureScreen';
 import { downloadFile } from '../support/browser/downloadFile';
 import { getButton, getVisibleText, test } from '../support/browser/fixtures';
@@ -29,11 +30,6 @@ async function blockRequests(page, urlPattern) {
   const failure = new Promise((resolve) => (failRequests = resolve));
   await page.route(urlPattern, (route) => failure.then(() => route.abort()));
   return failRequests;
-}
-
-function getCalendarDay(page, localDate) {
-  const [year, month, day] = localDate.split('-').map(Number);
-  return page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`);
 }
 
 test('sample documents', async ({ page }) => {
@@ -72,8 +68,8 @@ for (const language of LANGUAGES) {
 
     const today = getLocalDate(new Date(), sites[0].timeZone);
     await page.getByRole('radio', { name: t('reports.customRange') }).click();
-    await getCalendarDay(page, addLocalDays(today, -20)).click();
-    await getCalendarDay(page, today).click();
+    await pressCalendarDay(page, addLocalDays(today, -20), language);
+    await pressCalendarDay(page, today, language);
     await captureScreen(page, 'manager/reports-dates', language);
 
     await getButton(page, t('reports.calendar.apply')).click();
@@ -116,18 +112,15 @@ for (const language of LANGUAGES) {
     await captureScreen(page, 'manager/reports-empty', language);
 
     const site = await createSite(manager);
+    const zones = [await createZone(manager, site, { name: LONG_ZONE_NAME })];
     await openDrawerEntry(page, 'Sites', language);
     await openCard(page, site.name);
     await selectMenuEntry(page, t('sites.printAllLabels'), language);
-    await getVisibleText(page, t('labels.emptyTitle')).waitFor();
-    await captureScreen(page, 'manager/print-labels-empty', language);
-
-    await createZone(manager, site, { name: LONG_ZONE_NAME });
     await getVisibleText(page, t('labels.singleLayout')).waitFor();
     await captureScreen(page, 'manager/print-labels-single', language);
 
     const zoneNames = ['Break room', 'Front desk', 'Lobby', 'Locker room', 'Restroom 1', 'Studio'];
-    for (const name of zoneNames) await createZone(manager, site, { name });
+    for (const name of zoneNames) zones.push(await createZone(manager, site, { name }));
     const zonePicker = page.getByRole('button', { name: t('labels.allZones', { zoneCount: 7 }) });
     await zonePicker.waitFor();
     await captureScreen(page, 'manager/print-labels', language);
@@ -135,5 +128,9 @@ for (const language of LANGUAGES) {
     await zonePicker.click();
     await page.getByRole('checkbox', { name: 'Front desk' }).click();
     await captureScreen(page, 'manager/print-labels-zones', language);
+
+    for (const zone of zones) await manager.callFunction('archiveZone', { zoneId: zone.id });
+    await getVisibleText(page, t('labels.emptyTitle')).waitFor();
+    await captureScreen(page, 'manager/print-labels-empty', language);
   });
 }

@@ -1,15 +1,8 @@
-import { convertFromDeviceDate, convertToDeviceDate, type LocalDate } from '@tidystamp/domain';
-import { useLanguage } from '@tidystamp/ui';
-import { useMemo, type ComponentProps, type ReactNode } from 'react';
-import { Calendar, en, es, registerTranslation } from 'react-native-paper-dates';
-
-registerTranslation('en', en);
-registerTranslation('es', es);
-
-interface CalendarBounds {
-  earliestDate?: LocalDate;
-  latestDate?: LocalDate;
-}
+import type { LocalDate } from '@tidystamp/domain';
+import { xor } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import type { DaySelection } from './CalendarDay';
+import { CalendarMonth, type CalendarBounds } from './CalendarMonth';
 
 interface CalendarProps<Selection> extends CalendarBounds {
   value: Selection;
@@ -22,58 +15,48 @@ export interface PartialDateRange {
   endDate?: LocalDate;
 }
 
-function convertOptionalDate(localDate: LocalDate | undefined): Date | undefined {
-  return localDate === undefined ? undefined : convertToDeviceDate(localDate);
-}
-
-function useCommonProps({
-  earliestDate,
-  latestDate,
-}: CalendarBounds): Pick<ComponentProps<typeof Calendar>, 'locale' | 'validRange'> {
-  const validRange = useMemo(
-    () => ({
-      startDate: convertOptionalDate(earliestDate),
-      endDate: convertOptionalDate(latestDate),
-    }),
-    [earliestDate, latestDate],
-  );
-  return { locale: useLanguage(), validRange };
-}
-
-/** Scrolls through months and fills its parent, which needs a fixed height. */
+/** Two taps select a range, in either order. A third starts a new one. */
 export function RangeCalendar({
-  value,
+  value: { startDate, endDate },
   onChange,
   ...bounds
 }: CalendarProps<PartialDateRange>): ReactNode {
+  function getSelection(localDate: LocalDate): DaySelection {
+    if (!startDate || !endDate || startDate === endDate) {
+      return localDate === startDate ? 'single' : 'none';
+    }
+    if (localDate === startDate) return 'start';
+    if (localDate === endDate) return 'end';
+    return localDate > startDate && localDate < endDate ? 'middle' : 'none';
+  }
+
+  function selectDate(localDate: LocalDate): void {
+    if (!startDate || endDate) onChange({ startDate: localDate });
+    else if (localDate < startDate) onChange({ startDate: localDate, endDate: startDate });
+    else onChange({ startDate, endDate: localDate });
+  }
+
   return (
-    <Calendar
-      {...useCommonProps(bounds)}
-      mode="range"
-      startDate={convertOptionalDate(value.startDate)}
-      endDate={convertOptionalDate(value.endDate)}
-      onChange={({ startDate, endDate }) =>
-        onChange({
-          startDate: startDate && convertFromDeviceDate(startDate),
-          endDate: endDate && convertFromDeviceDate(endDate),
-        })
-      }
+    <CalendarMonth
+      {...bounds}
+      initialDate={endDate}
+      getSelection={getSelection}
+      onPressDate={selectDate}
     />
   );
 }
 
-/** Toggles single dates. Like `RangeCalendar`, it fills a parent of fixed height. */
+/** Each tap toggles one date. */
 export function MultiDateCalendar({
   value,
   onChange,
   ...bounds
 }: CalendarProps<LocalDate[]>): ReactNode {
   return (
-    <Calendar
-      {...useCommonProps(bounds)}
-      mode="multiple"
-      dates={value.map(convertToDeviceDate)}
-      onChange={({ dates }) => onChange((dates ?? []).map(convertFromDeviceDate))}
+    <CalendarMonth
+      {...bounds}
+      getSelection={(localDate) => (value.includes(localDate) ? 'single' : 'none')}
+      onPressDate={(localDate) => onChange(xor(value, [localDate]).sort())}
     />
   );
 }

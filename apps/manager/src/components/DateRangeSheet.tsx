@@ -32,12 +32,7 @@ interface DateRangeSheetProps extends DisclosureProps {
 export function DateRangeSheet(props: DateRangeSheetProps): ReactNode {
   const { t } = useTranslation('manager');
   return (
-    <Sheet
-      isFullHeight
-      isOpen={props.isOpen}
-      onClose={props.onClose}
-      title={t('reports.calendar.title')}
-    >
+    <Sheet isOpen={props.isOpen} onClose={props.onClose} title={t('reports.calendar.title')}>
       <DateRangeEditor {...props} />
     </Sheet>
   );
@@ -80,9 +75,7 @@ function DateRangeEditor({
             })
           : t('reports.calendar.hint')}
       </Text>
-      <View style={styles.calendar}>
-        <RangeCalendar value={selection} onChange={setSelection} latestDate={latestDate} />
-      </View>
+      <RangeCalendar value={selection} onChange={setSelection} latestDate={latestDate} />
       <View style={styles.footer}>
         {isTooLong && <Notice message={t('reports.calendar.tooLong', { maxDayCount })} />}
         <View style={styles.actions}>
@@ -108,7 +101,6 @@ function DateRangeEditor({
 
 const useStyles = createStylesHook((palette) => ({
   summary: { flexShrink: 0, paddingHorizontal: spacing.lg },
-  calendar: { flex: 1, overflow: 'hidden' },
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
