@@ -7,7 +7,7 @@ import { LOOPBACK_HOST, PORTS } from '../environment';
 /** Mail to this domain is refused, which shows the apps' handling of a failed send. */
 const REJECTED_DOMAIN = 'rejected.example';
 
-export interface ReceivedMail {
+interface ReceivedMail {
   to: string;
   subject: string;
   text: string;
