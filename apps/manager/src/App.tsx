@@ -7,8 +7,11 @@ import {
 import { AppShell, createI18n } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { DependenciesContext, type Dependencies } from './hooks/useDependencies';
+import { useOpenedInvite } from './hooks/useOpenedInvite';
 import { useAuthAccount, useAuthSubscription } from './hooks/useSession';
+import { useSharedFileCleanup } from './hooks/useSharedFileCleanup';
 import { managerAreas } from './i18n/managerAreas';
+import { JoinNavigator } from './navigation/JoinNavigator';
 import { SignedInRoot } from './navigation/SignedInRoot';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
 
@@ -19,11 +22,17 @@ function SessionRoot(): ReactNode {
   useAuthSubscription();
   const authAccount = useAuthAccount();
   const authUid = authAccount && authAccount.uid;
+  const { openedInvite, dismissInvite } = useOpenedInvite();
+  useSharedFileCleanup(authUid);
+
+  function renderNavigator(): ReactNode {
+    if (openedInvite) return <JoinNavigator openedInvite={openedInvite} onClose={dismissInvite} />;
+    return authUid ? <SignedInRoot authUid={authUid} /> : <SignedOutNavigator />;
+  }
+
   return (
     <AppShell i18n={i18n} isReady={authUid !== undefined} onError={reportError}>
-      <AccountQueryProvider accountId={authUid ?? null}>
-        {authUid ? <SignedInRoot authUid={authUid} /> : <SignedOutNavigator />}
-      </AccountQueryProvider>
+      <AccountQueryProvider accountId={authUid ?? null}>{renderNavigator()}</AccountQueryProvider>
     </AppShell>
   );
 }

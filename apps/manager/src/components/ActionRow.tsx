@@ -8,6 +8,8 @@ interface ActionRowProps {
   tone?: Tone;
   title: string;
   subtitle?: string;
+  /** Lines under the subtitle. */
+  children?: ReactNode;
   onPress: () => void;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
@@ -21,12 +23,12 @@ export function ActionRow({
   onPress,
   isLoading = false,
   isDimmed = false,
-  ...texts
+  ...contentProps
 }: ActionRowProps): ReactNode {
   const palette = usePalette();
   return (
     <ListRow
-      {...texts}
+      {...contentProps}
       leading={<IconTile icon={icon} tone={isDimmed ? 'neutral' : tone} />}
       trailing={isLoading && <ActivityIndicator aria-hidden color={palette.primary} />}
       hasChevron={!isLoading}

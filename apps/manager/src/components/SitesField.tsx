@@ -11,6 +11,11 @@ interface SitesFieldProps<Values extends FieldValues> extends Omit<
   sites: Site[];
 }
 
+export function getPreselectedSiteIds(sites: Site[], siteId?: string): string[] {
+  if (siteId) return [siteId];
+  return sites.length === 1 ? sites.map((site) => site.id) : [];
+}
+
 /** Assigns sites to a member or a supervisor. */
 export function SitesField<Values extends FieldValues>({
   sites,

@@ -5,11 +5,13 @@ import { setServerReachability } from '../store/connectionStore';
 import { useDependencies } from './useDependencies';
 import { useLiveQuery } from './useLiveQuery';
 
+export const USER_QUERY_NAME = 'user';
+
 /** The signed-in user's document; null when the server confirms that there is none. */
 export function useUserRecord(authUid: string): UseQueryResult<User | null> {
   const { app } = useDependencies().firebaseClient;
   return useLiveQuery({
-    queryKey: ['user'],
+    queryKey: [USER_QUERY_NAME],
     createSubscription: () => subscribeToRecord(app, 'users', authUid, setServerReachability),
     meta: { persistence: 'essential' },
   });

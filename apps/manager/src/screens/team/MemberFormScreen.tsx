@@ -12,10 +12,9 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormFallbackScreen } from '../../components/FormFallbackScreen';
 import { FormScreen } from '../../components/FormScreen';
-import { ManagerScreen } from '../../components/ManagerScreen';
-import { QueryFallback } from '../../components/QueryFallback';
-import { SitesField } from '../../components/SitesField';
+import { getPreselectedSiteIds, SitesField } from '../../components/SitesField';
 import { useCallable } from '../../hooks/useCallable';
 import { useMembers, useSites } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigation/routeParams';
@@ -24,11 +23,6 @@ interface MemberFormProps extends StackScreenProps<'MemberForm'> {
   title: string;
   member: Member | undefined;
   sites: Site[];
-}
-
-function getPreselectedSiteIds(sites: Site[], siteId: string | undefined): string[] {
-  if (siteId) return [siteId];
-  return sites.length === 1 ? sites.map((site) => site.id) : [];
 }
 
 function MemberForm({ navigation, route, title, member, sites }: MemberFormProps): ReactNode {
@@ -113,11 +107,7 @@ export function MemberFormScreen(props: StackScreenProps<'MemberForm'>): ReactNo
   const title = t(memberId ? 'team.form.editTitle' : 'team.form.newTitle');
 
   if (!sitesQuery.data || (memberId && !member)) {
-    return (
-      <ManagerScreen title={title} navigationButton="close">
-        <QueryFallback queries={[sitesQuery, membersQuery]} variant="rows" />
-      </ManagerScreen>
-    );
+    return <FormFallbackScreen title={title} queries={[sitesQuery, membersQuery]} />;
   }
   return <MemberForm {...props} title={title} member={member} sites={sitesQuery.data} />;
 }

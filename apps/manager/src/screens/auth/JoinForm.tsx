@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { LIMITS, nameField, newPasswordField, getFailureReason } from '@tidystamp/domain';
+import {
+  Button,
+  Card,
+  Column,
+  Logo,
+  Row,
+  Text,
+  useFormSubmission,
+  useLanguage,
+  useSchemaForm,
+} from '@tidystamp/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+import { NewPasswordField, UserNameField } from '../../components/accountFields';
+import { SubmitButton } from '../../components/SubmitButton';
+import { useCallable } from '../../hooks/useCallable';
+import type { InviteDetails } from '../../hooks/useOpenedInvite';
+import { useAuthAccount, useSignUp } from '../../hooks/useSession';
+import type { AuthScreenProps } from '../../navigation/authStack';
+import { AppLanguageField } from './AppLanguageField';
+import { JoinFrame } from './JoinFrame';
+
+const signedOutSchema = object({ name: nameField, password: newPasswordField });
+const signedInSchema = object({ name: nameField, password: string().defined() });
+
+interface JoinFormProps {
+  inviteCode: string;
+  invite: InviteDetails;
+  onClose: () => void;
+}
+
+/** For someone who is signed out, or signed in with the invite's email. */
+export function JoinForm({ inviteCode, invite, onClose }: JoinFormProps): ReactNode {
+  const { t } = useTranslation('manager');
+  const { email, organizationName } = invite;
+  const navigation = useNavigation<AuthScreenProps<'Join'>['navigation']>();
+  const language = useLanguage();
+  const isSignedIn = Boolean(useAuthAccount());
+  const signUp = useSignUp();
+  const acceptInvite = useCallable('acceptSupervisorInvite');
+  const form = useSchemaForm(isSignedIn ? signedInSchema : signedOutSchema, () => ({
+    name: '',
+    password: '',
+  }));
+  const submission = useFormSubmission(form, async ({ name, password }) => {
+    const createUserRecord = (): Promise<unknown> =>
+      acceptInvite.mutateAsync({ inviteCode, name, language });
+    await (isSignedIn ? createUserRecord() : signUp({ email, password }, createUserRecord));
+    onClose();
+  });
+
+  return (
+    <JoinFrame
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          label={t('auth.join.submit')}
+          submission={submission}
+          failureMessages={{ email_in_use: t('auth.join.wrongPassword') }}
+        />
+      }
+    >
+      <Card>
+        <Row gap="md">
+          <Logo size={48} />
+          <Column grow gap="xs">
+            <Text role="heading" variant="heading">
+              {t('auth.join.heading', { organizationName })}
+            </Text>
+            <Text variant="caption">{t('auth.join.introduction', { email })}</Text>
+          </Column>
+        </Row>
+      </Card>
+      <UserNameField
+        control={form.control}
+        name="name"
+        returnKeyType={isSignedIn ? 'done' : 'next'}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      {!isSignedIn && (
+        <NewPasswordField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          hint={t('auth.join.passwordHint', { minLength: LIMITS.minPasswordLength })}
+          returnKeyType="done"
+        />
+      )}
+      {getFailureReason(submission.error) === 'email_in_use' && (
+        <Button
+          variant="text"
+          label={t('auth.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword', { email })}
+        />
+      )}
+      <AppLanguageField />
+    </JoinFrame>
+  );
+}

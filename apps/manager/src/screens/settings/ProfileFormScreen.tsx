@@ -1,0 +1,70 @@
+import { nameField, type Organization } from '@tidystamp/domain';
+import { useDiscardGuard, useFormSubmission, useSchemaForm } from '@tidystamp/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { OrganizationNameField, UserNameField } from '../../components/accountFields';
+import { FormFallbackScreen } from '../../components/FormFallbackScreen';
+import { FormScreen } from '../../components/FormScreen';
+import { useAccount } from '../../hooks/useAccount';
+import { useRenameOrganization, useUpdateProfile } from '../../hooks/useProfile';
+import { useOrganization } from '../../hooks/useRecords';
+import type { StackScreenProps } from '../../navigation/routeParams';
+
+const profileSchema = object({ name: nameField, organizationName: nameField });
+
+interface ProfileFormProps {
+  organization: Organization;
+  onSaved: () => void;
+}
+
+function ProfileForm({ organization, onSaved }: ProfileFormProps): ReactNode {
+  const { t } = useTranslation(['manager', 'common']);
+  const { user } = useAccount();
+  const isOwner = organization.ownerUserId === user.id;
+  const updateProfile = useUpdateProfile();
+  const renameOrganization = useRenameOrganization();
+  const form = useSchemaForm(profileSchema, () => ({
+    name: user.name,
+    organizationName: organization.name,
+  }));
+  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const submission = useFormSubmission(form, async ({ name, organizationName }) => {
+    await updateProfile.mutateAsync({ name });
+    if (isOwner) await renameOrganization.mutateAsync(organizationName);
+    disableGuard();
+    onSaved();
+  });
+
+  return (
+    <FormScreen
+      title={t('settings.profile.title')}
+      submitLabel={t('common:actions.save')}
+      submission={submission}
+    >
+      <UserNameField
+        control={form.control}
+        name="name"
+        returnKeyType={isOwner ? 'next' : 'done'}
+        onSubmitEditing={() => form.setFocus('organizationName')}
+      />
+      {isOwner && (
+        <OrganizationNameField
+          control={form.control}
+          name="organizationName"
+          hint={t('settings.profile.organizationHint')}
+          returnKeyType="done"
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function ProfileFormScreen({ navigation }: StackScreenProps<'ProfileForm'>): ReactNode {
+  const { t } = useTranslation('manager');
+  const organizationQuery = useOrganization();
+  if (!organizationQuery.data) {
+    return <FormFallbackScreen title={t('settings.profile.title')} queries={[organizationQuery]} />;
+  }
+  return <ProfileForm organization={organizationQuery.data} onSaved={navigation.goBack} />;
+}

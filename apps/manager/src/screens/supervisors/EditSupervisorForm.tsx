@@ -1,0 +1,87 @@
+import { requestSchemas, type Site, type User } from '@tidystamp/domain';
+import {
+  Avatar,
+  Button,
+  Card,
+  RowContent,
+  useConfirmation,
+  useDiscardGuard,
+  useFormSubmission,
+  useSchemaForm,
+} from '@tidystamp/ui';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '../../components/FormScreen';
+import { SitesField } from '../../components/SitesField';
+import { useCallable } from '../../hooks/useCallable';
+import { useOnlineAction } from '../../hooks/useConnection';
+import { useFailureToast } from '../../hooks/useFailureToast';
+import { useInviteMutation } from '../../hooks/useSupervisors';
+
+interface EditSupervisorFormProps {
+  supervisor: User;
+  sites: Site[];
+  onDone: () => void;
+}
+
+export function EditSupervisorForm({
+  supervisor,
+  sites,
+  onDone,
+}: EditSupervisorFormProps): ReactNode {
+  const { t } = useTranslation(['manager', 'common']);
+  const { id: userId, name, email, siteIds } = supervisor;
+  const requireOnline = useOnlineAction();
+  const requestConfirmation = useConfirmation();
+  const showFailure = useFailureToast();
+  const updateSites = useCallable('updateSupervisorSites');
+  const removeSupervisor = useInviteMutation('removeSupervisor');
+  const form = useSchemaForm(requestSchemas.updateSupervisorSites, () => ({ userId, siteIds }));
+  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+
+  function closeForm(): void {
+    disableGuard();
+    onDone();
+  }
+
+  const submission = useFormSubmission(form, (request) =>
+    updateSites.mutateAsync(request, { onSuccess: closeForm }),
+  );
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('supervisors.remove.question', { name }),
+      message: t('supervisors.remove.consequence'),
+      confirmLabel: t('supervisors.remove.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      removeSupervisor.mutate({ userId }, { onSuccess: closeForm, onError: showFailure });
+  }
+
+  return (
+    <FormScreen
+      title={t('supervisors.editTitle')}
+      submitLabel={t('common:actions.save')}
+      submission={submission}
+    >
+      <Card>
+        <RowContent leading={<Avatar name={name} size="large" />} title={name} subtitle={email} />
+      </Card>
+      <SitesField
+        control={form.control}
+        name="siteIds"
+        sites={sites}
+        hint={t('supervisors.sitesHint')}
+      />
+      <Button
+        variant="destructiveText"
+        icon={UserX}
+        label={t('supervisors.remove.action')}
+        isLoading={removeSupervisor.isPending}
+        {...requireOnline(confirmRemoval)}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,88 @@
+import type { PendingSupervisorInvite, Site } from '@tidystamp/domain';
+import { ActionSheet, Text, useConfirmation, useDisclosure, useToast } from '@tidystamp/ui';
+import Clock from 'lucide-react-native/icons/clock';
+import Mail from 'lucide-react-native/icons/mail';
+import Send from 'lucide-react-native/icons/send';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionRow } from '../../components/ActionRow';
+import { useOnlineAction } from '../../hooks/useConnection';
+import { useExpiry } from '../../hooks/useExpiry';
+import { useFailureToast } from '../../hooks/useFailureToast';
+import { useInviteMutation } from '../../hooks/useSupervisors';
+import { SiteNames } from './SiteNames';
+
+interface PendingInviteRowProps {
+  invite: PendingSupervisorInvite;
+  sites: Site[];
+}
+
+export function PendingInviteRow({ invite, sites }: PendingInviteRowProps): ReactNode {
+  const { t } = useTranslation('manager');
+  const { inviteId, email, siteIds } = invite;
+  const { isExpired, date } = useExpiry(new Date(invite.expiresAt));
+  const requireOnline = useOnlineAction();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const showFailure = useFailureToast();
+  const sheet = useDisclosure();
+  const inviteSupervisor = useInviteMutation('inviteSupervisor');
+  const cancelInvite = useInviteMutation('cancelSupervisorInvite');
+
+  function resendInvite(): void {
+    inviteSupervisor.mutate(
+      { email, siteIds },
+      {
+        onSuccess: () => showToast(t('supervisors.invite.success', { email })),
+        onError: showFailure,
+      },
+    );
+  }
+
+  async function confirmCancellation(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('supervisors.cancel.question'),
+      message: t('supervisors.cancel.consequence', { email }),
+      confirmLabel: t('supervisors.cancel.action'),
+      cancelLabel: t('supervisors.cancel.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) cancelInvite.mutate({ inviteId }, { onError: showFailure });
+  }
+
+  return (
+    <>
+      <ActionRow
+        icon={isExpired ? Clock : Mail}
+        tone={isExpired ? 'due' : 'primary'}
+        title={email}
+        isLoading={inviteSupervisor.isPending || cancelInvite.isPending}
+        onPress={sheet.onOpen}
+      >
+        <SiteNames siteIds={siteIds} sites={sites} />
+        <Text variant="caption" color={isExpired ? 'due' : 'textSecondary'}>
+          {t(isExpired ? 'supervisors.expired' : 'supervisors.expires', { date })}
+        </Text>
+      </ActionRow>
+      <ActionSheet
+        {...sheet}
+        title={email}
+        actions={[
+          {
+            icon: Send,
+            label: t('supervisors.resend'),
+            description: t('supervisors.resendDescription'),
+            ...requireOnline(resendInvite),
+          },
+          {
+            icon: X,
+            label: t('supervisors.cancel.action'),
+            isDestructive: true,
+            ...requireOnline(confirmCancellation),
+          },
+        ]}
+      />
+    </>
+  );
+}
