@@ -8,6 +8,7 @@ import { AppShell, createI18n } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { DependenciesContext, type Dependencies } from './hooks/useDependencies';
 import { useOpenedInvite } from './hooks/useOpenedInvite';
+import { usePushTokenRelease } from './hooks/usePushToken';
 import { useAuthAccount, useAuthSubscription } from './hooks/useSession';
 import { useSharedFileCleanup } from './hooks/useSharedFileCleanup';
 import { managerAreas } from './i18n/managerAreas';
@@ -23,6 +24,7 @@ function SessionRoot(): ReactNode {
   const authAccount = useAuthAccount();
   const authUid = authAccount && authAccount.uid;
   const { openedInvite, dismissInvite } = useOpenedInvite();
+  usePushTokenRelease(authUid);
   useSharedFileCleanup(authUid);
 
   function renderNavigator(): ReactNode {

@@ -1,9 +1,12 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+/** Does not await the handler's promise, which may be pending on a confirmation dialog. */
 export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
 }
 
 export async function fillField(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+  const field = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(field, text));
 }
