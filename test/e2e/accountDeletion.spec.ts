@@ -3,12 +3,12 @@ import { backend } from '../../dev/data/directCalls';
 import {
   getField,
   getHeading,
-  getRow,
   markDeletionStarted,
   submitSignIn,
 } from '../support/browser/accountSteps';
 import { expect, getButton, readStorage, test } from '../support/browser/fixtures';
 import { MANAGER_URL, openDrawerEntry, signIn } from '../support/browser/managerApp';
+import { getCard } from '../support/browser/siteScreens';
 
 async function expectAccountDeleted(page, manager, site) {
   await expect(page.getByText('Your account was deleted.')).toBeVisible();
@@ -26,7 +26,7 @@ test('the owner deletes the organization with its name and the password', async 
   await signIn(page, manager);
   await openDrawerEntry(page, 'Settings');
 
-  await getRow(page, 'Delete account').click();
+  await getCard(page, 'Delete account').click();
   await getField(page, 'Organization name').fill('Brightside Cleaning');
   await getField(page, 'Password').fill(TEST_PASSWORD);
   await getButton(page, 'Delete forever').click();

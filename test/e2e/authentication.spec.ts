@@ -16,7 +16,7 @@ test.beforeEach(({ page }) => page.goto(MANAGER_URL));
 test('a wrong password shows an inline error', async ({ page }) => {
   const manager = await createManager();
 
-  await submitSignIn(page, manager.email, 'wrong password');
+  await submitSignIn(page, manager.email, { password: 'wrong password' });
 
   await expect(page.getByRole('alert')).toHaveText("That email and password don't match.");
 });

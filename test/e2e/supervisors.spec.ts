@@ -9,11 +9,9 @@ import {
 } from '../../dev/data/builders';
 import { listMail } from '../support/backend/mailInbox';
 import {
-  confirmDialog,
   createAuthAccount,
   getField,
   getHeading,
-  getRow,
   launchWithInvite,
 } from '../support/browser/accountSteps';
 import {
@@ -25,6 +23,7 @@ import {
   waitUntilStored,
 } from '../support/browser/fixtures';
 import { MANAGER_URL, openDrawerEntry, signIn } from '../support/browser/managerApp';
+import { confirmDialog, getCard } from '../support/browser/siteScreens';
 
 let manager, gym, harbor;
 
@@ -37,7 +36,7 @@ test.beforeEach(async () => {
 async function openSupervisors(page) {
   await signIn(page, manager);
   await openDrawerEntry(page, 'Settings');
-  await getRow(page, 'Supervisors').click();
+  await getCard(page, 'Supervisors').click();
 }
 
 async function toggleSite(page, siteName) {
@@ -70,7 +69,7 @@ test('acceptance 12: a supervisor invited by email sees only the assigned site',
   await getField(page, 'Email').fill(email);
   await toggleSite(page, 'Gym North');
   await getButton(page, 'Send invitation').click();
-  await expect(getRow(page, email)).toContainText('Expires');
+  await expect(getCard(page, email)).toContainText('Expires');
 
   const [{ link }] = await listMail(email);
   await page.goto(link);
@@ -103,12 +102,12 @@ test("a manager changes a supervisor's sites and then removes them", async ({ pa
   await createSupervisor(manager, [gym]);
   await openSupervisors(page);
 
-  await getRow(page, 'Sam Rivera').click();
+  await getCard(page, 'Sam Rivera').click();
   await toggleSite(page, 'Harbor Offices');
   await getButton(page, 'Save').click();
-  await expect(getRow(page, 'Sam Rivera')).toContainText('Gym North, Harbor Offices');
+  await expect(getCard(page, 'Sam Rivera')).toContainText('Gym North, Harbor Offices');
 
-  await getRow(page, 'Sam Rivera').click();
+  await getCard(page, 'Sam Rivera').click();
   await getButton(page, 'Remove supervisor').click();
   await confirmDialog(page, 'Remove supervisor');
   await expect(getHeading(page, 'Invite your first supervisor')).toBeVisible();
@@ -128,7 +127,7 @@ test('a lost site leaves the open app and its cache', async ({ page }) => {
   await createZone(manager, harbor, { name: 'Boardroom' });
   const supervisor = await createSupervisor(manager, [gym, harbor]);
   await signIn(page, supervisor);
-  await getRow(page, 'Harbor Offices').click();
+  await getCard(page, 'Harbor Offices').click();
   await waitUntilStored(page, 'Boardroom');
 
   await assignSites(supervisor, [gym]);
@@ -144,7 +143,7 @@ test('a site lost while the app was closed leaves the cache at the next start', 
   await createZone(manager, harbor, { name: 'Boardroom' });
   const supervisor = await createSupervisor(manager, [harbor]);
   await signIn(page, supervisor);
-  await getRow(page, 'Harbor Offices').click();
+  await getCard(page, 'Harbor Offices').click();
   await waitUntilStored(page, 'Boardroom');
   await page.goto('about:blank');
 

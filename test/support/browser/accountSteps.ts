@@ -1,7 +1,10 @@
 import { backend } from '../../../dev/data/directCalls';
 import { generateEmail, TEST_PASSWORD } from '../../../dev/data/builders';
 import { getButton } from './fixtures';
-import { MANAGER_URL } from './managerApp';
+import { getManagerTranslator, MANAGER_URL } from './managerApp';
+
+export const LONG_PERSON_NAME =
+  'María de los Ángeles Guadalupe Fernández de Córdoba y Villavicencio Santisteban';
 
 export function getField(page, label) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true });
@@ -11,20 +14,16 @@ export function getHeading(page, name) {
   return page.getByRole('heading', { name, exact: true });
 }
 
-/** A row's accessible name is its title followed by its other lines. */
-export function getRow(page, title) {
-  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
-}
-
-export async function confirmDialog(page, buttonName) {
-  await getButton(page.getByRole('alertdialog'), buttonName).click();
-}
-
-/** Submits the English Sign in form that is on the screen. */
-export async function submitSignIn(page, email, password = TEST_PASSWORD) {
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(password);
-  await getButton(page, 'Sign in').click();
+/** Submits the Sign in form that is on the screen. */
+export async function submitSignIn(
+  page,
+  email,
+  { password = TEST_PASSWORD, language = 'en' } = {},
+) {
+  const t = getManagerTranslator(language);
+  await getField(page, t('auth.email')).fill(email);
+  await getField(page, t('auth.password')).fill(password);
+  await getButton(page, t('auth.signIn')).click();
 }
 
 /** Starts the app from an invite link. A change of the fragment alone would not reload the page. */

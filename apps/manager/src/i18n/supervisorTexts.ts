@@ -22,10 +22,9 @@ export const supervisorTexts = defineTranslations({
       success: 'Invitation sent to {{email}}.',
     },
     cancel: {
-      action: 'Cancel invitation',
-      question: 'Cancel this invitation?',
+      action: 'Withdraw invitation',
+      question: 'Withdraw this invitation?',
       consequence: 'The link sent to {{email}} stops working.',
-      keep: 'Keep invitation',
     },
     remove: {
       action: 'Remove supervisor',
@@ -55,10 +54,9 @@ export const supervisorTexts = defineTranslations({
       success: 'Invitación enviada a {{email}}.',
     },
     cancel: {
-      action: 'Cancelar invitación',
-      question: '¿Cancelar esta invitación?',
+      action: 'Retirar invitación',
+      question: '¿Retirar esta invitación?',
       consequence: 'El enlace enviado a {{email}} dejará de funcionar.',
-      keep: 'Conservar invitación',
     },
     remove: {
       action: 'Quitar supervisor',

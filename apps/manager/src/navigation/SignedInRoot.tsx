@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { UserContext } from '../hooks/useAccount';
 import { useRecordBeforeDeletion } from '../hooks/useAccountDeletion';
 import { useCacheScope } from '../hooks/useCacheScope';
+import { useFirestoreReconnection } from '../hooks/useFirestoreReconnection';
 import { useUserRecord } from '../hooks/useUserRecord';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { ResumeDeletionScreen } from '../screens/auth/ResumeDeletionScreen';
@@ -18,6 +19,8 @@ export function SignedInRoot({ authUid }: { authUid: string }): ReactNode {
   const { isCacheOutOfScope } = useCacheScope(user);
   const hasLostSite = isCacheOutOfScope && user !== null;
   const language = user?.language;
+
+  useFirestoreReconnection();
 
   useLayoutEffect(() => {
     if (language && language !== i18n.language) void i18n.changeLanguage(language);

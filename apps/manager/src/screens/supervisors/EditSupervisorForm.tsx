@@ -4,7 +4,6 @@ import {
   Button,
   Card,
   RowContent,
-  useConfirmation,
   useDiscardGuard,
   useFormSubmission,
   useSchemaForm,
@@ -15,8 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/FormScreen';
 import { SitesField } from '../../components/SitesField';
 import { useCallable } from '../../hooks/useCallable';
-import { useOnlineAction } from '../../hooks/useConnection';
-import { useFailureToast } from '../../hooks/useFailureToast';
+import { useDestructiveAction } from '../../hooks/useDestructiveAction';
 import { useInviteMutation } from '../../hooks/useSupervisors';
 
 interface EditSupervisorFormProps {
@@ -32,9 +30,6 @@ export function EditSupervisorForm({
 }: EditSupervisorFormProps): ReactNode {
   const { t } = useTranslation(['manager', 'common']);
   const { id: userId, name, email, siteIds } = supervisor;
-  const requireOnline = useOnlineAction();
-  const requestConfirmation = useConfirmation();
-  const showFailure = useFailureToast();
   const updateSites = useCallable('updateSupervisorSites');
   const removeSupervisor = useInviteMutation('removeSupervisor');
   const form = useSchemaForm(requestSchemas.updateSupervisorSites, () => ({ userId, siteIds }));
@@ -49,16 +44,12 @@ export function EditSupervisorForm({
     updateSites.mutateAsync(request, { onSuccess: closeForm }),
   );
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('supervisors.remove.question', { name }),
-      message: t('supervisors.remove.consequence'),
-      confirmLabel: t('supervisors.remove.action'),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      removeSupervisor.mutate({ userId }, { onSuccess: closeForm, onError: showFailure });
-  }
+  const removeAction = useDestructiveAction({
+    label: t('supervisors.remove.action'),
+    title: t('supervisors.remove.question', { name }),
+    message: t('supervisors.remove.consequence'),
+    onConfirm: () => removeSupervisor.mutateAsync({ userId }, { onSuccess: closeForm }),
+  });
 
   return (
     <FormScreen
@@ -75,13 +66,7 @@ export function EditSupervisorForm({
         sites={sites}
         hint={t('supervisors.sitesHint')}
       />
-      <Button
-        variant="destructiveText"
-        icon={UserX}
-        label={t('supervisors.remove.action')}
-        isLoading={removeSupervisor.isPending}
-        {...requireOnline(confirmRemoval)}
-      />
+      <Button variant="destructiveText" icon={UserX} {...removeAction} />
     </FormScreen>
   );
 }

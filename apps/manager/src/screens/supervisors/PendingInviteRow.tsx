@@ -1,5 +1,5 @@
 import type { PendingSupervisorInvite, Site } from '@tidystamp/domain';
-import { ActionSheet, Text, useConfirmation, useDisclosure, useToast } from '@tidystamp/ui';
+import { ActionSheet, Text, useDisclosure, useToast } from '@tidystamp/ui';
 import Clock from 'lucide-react-native/icons/clock';
 import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/ActionRow';
 import { useOnlineAction } from '../../hooks/useConnection';
+import { useDestructiveAction } from '../../hooks/useDestructiveAction';
 import { useExpiry } from '../../hooks/useExpiry';
 import { useFailureToast } from '../../hooks/useFailureToast';
 import { useInviteMutation } from '../../hooks/useSupervisors';
@@ -23,7 +24,6 @@ export function PendingInviteRow({ invite, sites }: PendingInviteRowProps): Reac
   const { inviteId, email, siteIds } = invite;
   const { isExpired, date } = useExpiry(new Date(invite.expiresAt));
   const requireOnline = useOnlineAction();
-  const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const showFailure = useFailureToast();
   const sheet = useDisclosure();
@@ -40,16 +40,12 @@ export function PendingInviteRow({ invite, sites }: PendingInviteRowProps): Reac
     );
   }
 
-  async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('supervisors.cancel.question'),
-      message: t('supervisors.cancel.consequence', { email }),
-      confirmLabel: t('supervisors.cancel.action'),
-      cancelLabel: t('supervisors.cancel.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) cancelInvite.mutate({ inviteId }, { onError: showFailure });
-  }
+  const cancelAction = useDestructiveAction({
+    label: t('supervisors.cancel.action'),
+    title: t('supervisors.cancel.question'),
+    message: t('supervisors.cancel.consequence', { email }),
+    onConfirm: () => cancelInvite.mutateAsync({ inviteId }),
+  });
 
   return (
     <>
@@ -75,12 +71,7 @@ export function PendingInviteRow({ invite, sites }: PendingInviteRowProps): Reac
             description: t('supervisors.resendDescription'),
             ...requireOnline(resendInvite),
           },
-          {
-            icon: X,
-            label: t('supervisors.cancel.action'),
-            isDestructive: true,
-            ...requireOnline(confirmCancellation),
-          },
+          { icon: X, isDestructive: true, ...cancelAction },
         ]}
       />
     </>

@@ -53,9 +53,9 @@ test('cancels an invite after a confirmation', async () => {
   const { callFunction } = renderWithInvite();
 
   await pressButton('kim@example.com');
-  await pressButton('Cancel invitation');
-  await screen.findByText('Cancel this invitation?');
-  await pressButton('Cancel invitation');
+  await pressButton('Withdraw invitation');
+  await screen.findByText('Withdraw this invitation?');
+  await pressButton('Withdraw invitation');
 
   expect(callFunction).toHaveBeenCalledWith('cancelSupervisorInvite', { inviteId: 'invite' });
 });

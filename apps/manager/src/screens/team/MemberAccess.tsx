@@ -1,18 +1,16 @@
 import { getFirstName, LIMITS, type Member } from '@tidystamp/domain';
-import { ActionSheet, RowGroup, useConfirmation, useDisclosure, useToast } from '@tidystamp/ui';
+import { ActionSheet, RowGroup, useConfirmation, useDisclosure } from '@tidystamp/ui';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Send from 'lucide-react-native/icons/send';
-import Unlink from 'lucide-react-native/icons/unlink';
-import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/ActionRow';
 import { useCallable } from '../../hooks/useCallable';
 import { useOnlineAction } from '../../hooks/useConnection';
-import { useFailureToast } from '../../hooks/useFailureToast';
 import { useSendMemberInvite } from '../../hooks/useMemberInvite';
 import { AccessLinkCard } from './AccessLinkCard';
+import { EndAccessRow } from './EndAccessRow';
 
 interface MemberAccessProps {
   member: Member;
@@ -24,8 +22,6 @@ export function MemberAccess({ member, onAddEmail }: MemberAccessProps): ReactNo
   const { t } = useTranslation('manager');
   const requireOnline = useOnlineAction();
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
-  const showFailure = useFailureToast();
   const resendSheet = useDisclosure();
   const sendInvite = useSendMemberInvite(member);
   const revokeMemberAccess = useCallable('revokeMemberAccess');
@@ -41,24 +37,6 @@ export function MemberAccess({ member, onAddEmail }: MemberAccessProps): ReactNo
       confirmLabel: t('team.link.addEmail'),
     });
     if (isConfirmed) onAddEmail();
-  }
-
-  async function endAccess(action: 'revoke' | 'disable'): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t(`team.${action}.question`, { firstName }),
-      message: t(`team.${action}.consequence`, { firstName }),
-      confirmLabel: t(`team.${action}.title`),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-
-    sendInvite.reset();
-    const callbacks = {
-      onSuccess: () => showToast(t(`team.${action}.success`)),
-      onError: showFailure,
-    };
-    if (action === 'revoke') revokeMemberAccess.mutate({ memberId }, callbacks);
-    else setMemberDisabled.mutate({ memberId, disabled: true }, callbacks);
   }
 
   const shareAction = {
@@ -91,22 +69,18 @@ export function MemberAccess({ member, onAddEmail }: MemberAccessProps): ReactNo
           />
         )}
         {hasLink && (
-          <ActionRow
-            icon={Unlink}
-            tone="missed"
-            title={t('team.revoke.title')}
-            subtitle={t('team.revoke.subtitle', { firstName })}
-            isLoading={revokeMemberAccess.isPending}
-            {...requireOnline(() => endAccess('revoke'))}
+          <EndAccessRow
+            action="revoke"
+            member={member}
+            onConfirm={() =>
+              revokeMemberAccess.mutateAsync({ memberId }, { onSuccess: sendInvite.reset })
+            }
           />
         )}
-        <ActionRow
-          icon={UserX}
-          tone="missed"
-          title={t('team.disable.title')}
-          subtitle={t('team.disable.subtitle')}
-          isLoading={setMemberDisabled.isPending}
-          {...requireOnline(() => endAccess('disable'))}
+        <EndAccessRow
+          action="disable"
+          member={member}
+          onConfirm={() => setMemberDisabled.mutateAsync({ memberId, disabled: true })}
         />
       </RowGroup>
       <ActionSheet
