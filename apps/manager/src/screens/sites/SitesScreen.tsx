@@ -1,44 +1,59 @@
+import { getLocalDate, matchesSearch } from '@tidystamp/domain';
 import {
-  Card,
   EmptyState,
   FloatingButton,
-  IconTile,
+  IconButton,
   List,
-  RowContent,
+  NoResultsState,
   ScrollContent,
+  SearchInput,
+  useCurrentTime,
 } from '@tidystamp/ui';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ManagerScreen } from '../../components/ManagerScreen';
 import { QueryFallback } from '../../components/QueryFallback';
 import { useAccount } from '../../hooks/useAccount';
 import { useOnlineAction } from '../../hooks/useConnection';
 import { useSites } from '../../hooks/useRecords';
+import { useRefreshSiteCounts } from '../../hooks/useSiteCounts';
 import type { DrawerEntryProps } from '../../navigation/routeParams';
+import { SiteCard } from './SiteCard';
+import { SummaryCard } from './SummaryCard';
 
 export function SitesScreen({ navigation }: DrawerEntryProps<'Sites'>): ReactNode {
   const { t } = useTranslation('manager');
   const { isManager } = useAccount();
   const requireOnline = useOnlineAction();
+  const now = useCurrentTime();
   const sitesQuery = useSites();
+  const refreshCounts = useRefreshSiteCounts();
+  const [searchQuery, setSearchQuery] = useState<string | null>(null);
+  const sites = sitesQuery.data;
+  const hasSites = Boolean(sites?.length);
+  const isSearching = hasSites && searchQuery !== null;
   const addSiteAction = {
     label: t('sites.addSite'),
     icon: Plus,
-    ...requireOnline(() => navigation.navigate('SiteForm', {})),
+    ...requireOnline(() => {
+      setSearchQuery(null);
+      navigation.navigate('SiteForm', {});
+    }),
   };
 
   function renderBody(): ReactNode {
-    const sites = sitesQuery.data;
     if (!sites) return <QueryFallback queries={[sitesQuery]} />;
-    if (sites.length === 0) {
+    if (!hasSites) {
       return (
         <ScrollContent>
           <EmptyState
             icon={Building2}
-            title={t('sites.emptyTitle')}
-            message={t('sites.emptyMessage')}
+            title={t(isManager ? 'sites.emptyTitle' : 'sites.unassignedTitle')}
+            message={t(isManager ? 'sites.emptyMessage' : 'sites.unassignedMessage')}
             action={isManager ? addSiteAction : undefined}
           />
         </ScrollContent>
@@ -47,14 +62,21 @@ export function SitesScreen({ navigation }: DrawerEntryProps<'Sites'>): ReactNod
     return (
       <>
         <List
-          data={sites}
+          data={
+            searchQuery
+              ? sites.filter(({ name, address }) =>
+                  matchesSearch(`${name} ${address ?? ''}`, searchQuery),
+                )
+              : sites
+          }
           keyExtractor={(site) => site.id}
           renderItem={({ item: site }) => (
-            <Card onPress={() => navigation.navigate('SiteDetail', { siteId: site.id })}>
-              <RowContent leading={<IconTile icon={Building2} />} title={site.name} />
-            </Card>
+            <SiteCard site={site} today={getLocalDate(now, site.timeZone)} />
           )}
-          onRefresh={sitesQuery.refetch}
+          ListHeaderComponent={isSearching ? null : <SummaryCard sites={sites} now={now} />}
+          ListEmptyComponent={<NoResultsState onClearFilters={() => setSearchQuery(null)} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onRefresh={() => Promise.all([sitesQuery.refetch(), refreshCounts()])}
           hasFloatingButton={isManager}
         />
         {isManager && <FloatingButton {...addSiteAction} />}
@@ -63,7 +85,29 @@ export function SitesScreen({ navigation }: DrawerEntryProps<'Sites'>): ReactNod
   }
 
   return (
-    <ManagerScreen title={t('shell.entries.Sites')} navigationButton="menu">
+    <ManagerScreen
+      title={t('shell.entries.Sites')}
+      navigationButton="menu"
+      actions={
+        hasSites && (
+          <IconButton
+            icon={isSearching ? X : Search}
+            label={t(isSearching ? 'sites.closeSearch' : 'sites.search')}
+            onPress={() => setSearchQuery(isSearching ? null : '')}
+          />
+        )
+      }
+      headerContent={
+        isSearching && (
+          <SearchInput
+            autoFocus
+            label={t('sites.search')}
+            value={searchQuery}
+            onChange={setSearchQuery}
+          />
+        )
+      }
+    >
       {renderBody()}
     </ManagerScreen>
   );

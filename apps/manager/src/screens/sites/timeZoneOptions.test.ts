@@ -1,0 +1,28 @@
+import { matchesSearch } from '@tidystamp/domain';
+import { listTimeZoneOptions } from './timeZoneOptions';
+
+test.each(['Europe/Madrid', 'Asia/Calcutta', 'America/Detroit', 'UTC', 'Etc/GMT+5'])(
+  'offers the pinned time zone %s once, first',
+  (timeZone) => {
+    const values = listTimeZoneOptions([timeZone]).map(({ value }) => value);
+
+    expect(values.lastIndexOf(timeZone)).toBe(0);
+  },
+);
+
+test('describes an alias with the offset and cities of its group', () => {
+  expect(listTimeZoneOptions(['Asia/Calcutta'])[0].description).toMatch(/^UTC\+5:30 · .*Mumbai/);
+});
+
+test.each([
+  ['houston', 'America/Chicago'],
+  ['monterrey', 'America/Mexico_City'],
+  ['nueva york', 'America/New_York'],
+  ['espana', 'Europe/Madrid'],
+])('the search for %j finds %s', (searchQuery, expectedTimeZone) => {
+  const matches = listTimeZoneOptions([]).filter(({ keywords }) =>
+    matchesSearch(keywords, searchQuery),
+  );
+
+  expect(matches.map(({ value }) => value)).toContain(expectedTimeZone);
+});
