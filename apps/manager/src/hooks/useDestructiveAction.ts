@@ -32,5 +32,5 @@ export function useDestructiveAction({
     if (!mutation.isPending && (await requestConfirmation(options))) mutation.mutate();
   }
 
-  return { label, isLoading: mutation.isPending, ...requireOnline(() => void confirmAction()) };
+  return { label, isLoading: mutation.isPending, ...requireOnline(confirmAction) };
 }

@@ -50,6 +50,7 @@ export function useVersionedQuery<Data extends ExpiringData>(
     retry: true,
     staleTime: ({ state }) => Math.min(getFreshDurationMs(state, version), MAX_FRESH_DURATION_MS),
     refetchInterval: ({ state }) => {
+      if (state.fetchStatus !== 'idle') return false;
       const intervalMs = Math.max(getFreshDurationMs(state, version), THROTTLE_INTERVAL_MS);
       return Math.max(state.dataUpdatedAt + intervalMs - Date.now(), MIN_REFETCH_DELAY_MS);
     },
