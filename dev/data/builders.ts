@@ -16,7 +16,7 @@ import { backend, createDirectCaller, type DirectCaller } from './directCalls';
 
 export const TEST_PASSWORD = 'tidystamp';
 
-const DEFAULT_TIMING: ScheduleTiming = {
+export const DEFAULT_TIMING: ScheduleTiming = {
   daysOfWeek: [0, 1, 2, 3, 4, 5, 6],
   windowStart: '08:00',
   windowEnd: '18:00',

@@ -4,21 +4,23 @@ import {
   getLocalDate,
   type Language,
   type Scan,
-  type Schedule,
+  type ScheduleTiming,
   type Site,
   type Zone,
 } from '@tidystamp/domain';
 import { getOwnedRecord, getOwnedRecords } from '@tidystamp/functions/database/reads';
 import { markOverdueSlots } from '@tidystamp/functions/slots/markOverdueSlots';
+import { syncScheduleSlots } from '@tidystamp/functions/slots/syncScheduleSlots';
 import { subHours } from 'date-fns/subHours';
 import { maxBy } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import {
   createCleaner,
   createManager,
   createSchedule,
   createSite,
   createSupervisor,
-  createZone,
+  DEFAULT_TIMING,
   runSlotJobNow,
   type TestAccount,
   type TestCleaner,
@@ -31,7 +33,7 @@ import {
   seedIssues,
   seedRejectedScans,
 } from './seedIncidents';
-import { generateScans, writeHistory } from './writeHistory';
+import { generateScans, writeScans } from './writeHistory';
 
 /** Each of these zones has a recent missed cleaning, so that Alerts is never empty. */
 const MISSED_ZONE_NAMES = ['Restroom 1', 'Locker room', 'Mail room'];
@@ -56,7 +58,7 @@ export interface SeededCompany {
 interface SeededSite {
   site: Site;
   zones: Zone[];
-  schedules: Schedule[];
+  schedules: { schedule: ScheduleTiming; zones: Zone[] }[];
 }
 
 async function seedSite(
@@ -67,20 +69,22 @@ async function seedSite(
 ): Promise<SeededSite> {
   const site = await createSite(manager, { name: sample.name, address: sample.address, timeZone });
 
-  const zones: Zone[] = [];
-  for (const [name, type] of Object.entries(sample.zoneTypesByName)) {
-    const { id: zoneId, tokenVersion } = await createZone(manager, site, { name, type });
-    if (sample.nfcZoneNames.includes(name)) {
-      await manager.createCallerAt(startTime)('recordNfcWrite', { zoneId, tokenVersion });
-    }
-    zones.push(await getOwnedRecord(backend.database.zones.doc(zoneId), manager.orgId));
+  const newZones = Object.entries(sample.zoneTypesByName).map(([name, type]) => ({
+    zoneId: randomUUID(),
+    name,
+    type,
+  }));
+  await manager.callFunction('createZones', { siteId: site.id, zones: newZones });
+  for (const { zoneId } of newZones.filter(({ name }) => sample.nfcZoneNames.includes(name))) {
+    await manager.createCallerAt(startTime)('recordNfcWrite', { zoneId, tokenVersion: 1 });
   }
+  const zoneIds = newZones.map(({ zoneId }) => zoneId);
+  const zones = await getOwnedRecords(backend.database.zones, zoneIds, manager.orgId);
 
-  const schedules: Schedule[] = [];
-  for (const { zoneNames, ...timing } of sample.schedules) {
-    const scheduledZones = zones.filter((zone) => zoneNames?.includes(zone.name) ?? true);
-    schedules.push(await createSchedule(manager, scheduledZones, timing, startTime));
-  }
+  const schedules = sample.schedules.map(({ zoneNames, ...timing }) => ({
+    schedule: { ...DEFAULT_TIMING, ...timing },
+    zones: zones.filter((zone) => zoneNames?.includes(zone.name) ?? true),
+  }));
   return { site, zones, schedules };
 }
 
@@ -95,28 +99,24 @@ function omitRecentScans(scans: Scan[]): Scan[] {
   return scans.filter((scan) => !omittedScans.includes(scan));
 }
 
+/** Stores the scans first, so that the server credits each slot as it creates it. */
 async function seedHistory(
+  { manager, cleaners }: SeededCompany,
   seededSites: SeededSite[],
-  cleaners: TestCleaner[],
   startTime: Date,
 ): Promise<void> {
-  const scans = seededSites.flatMap(({ site, zones, schedules }) =>
-    schedules.flatMap((schedule) =>
-      generateScans({
-        schedule,
-        site,
-        zones: zones.filter((zone) => schedule.zoneIds.includes(zone.id)),
-        members: cleaners
-          .map(({ member }) => member)
-          .filter(({ siteIds }) => siteIds.includes(site.id)),
-        startTime,
-      }),
-    ),
-  );
-  await writeHistory(
-    omitRecentScans(scans),
-    seededSites.flatMap(({ schedules }) => schedules),
-  );
+  const histories = seededSites.flatMap(({ site, schedules }) => {
+    const members = cleaners
+      .map(({ member }) => member)
+      .filter(({ siteIds }) => siteIds.includes(site.id));
+    return schedules.map((schedule) => ({ ...schedule, site, members, startTime }));
+  });
+  await writeScans(omitRecentScans(histories.flatMap(generateScans)));
+
+  for (const { schedule, zones } of histories) {
+    const { id } = await createSchedule(manager, zones, schedule, startTime);
+    await syncScheduleSlots(id, { ...backend, now: new Date() });
+  }
   // The slot job would skip this step while another process holds its lease.
   await markOverdueSlots({ ...backend, now: new Date() });
 }
@@ -157,7 +157,7 @@ export async function seedCompany({
     zones: seededSites.flatMap(({ zones }) => zones),
   };
 
-  await seedHistory(seededSites, cleaners, startTime);
+  await seedHistory(company, seededSites, startTime);
   await acknowledgeOlderAlerts(company);
   await seedRejectedScans(company);
   await seedIssues(company);

@@ -4,11 +4,10 @@ import {
   listRangeDates,
   type Member,
   type Scan,
-  type Schedule,
+  type ScheduleTiming,
   type Site,
   type Zone,
 } from '@tidystamp/domain';
-import { syncScheduleSlots } from '@tidystamp/functions/slots/syncScheduleSlots';
 import { addMinutes } from 'date-fns/addMinutes';
 import { chunk, orderBy, uniqBy } from 'es-toolkit';
 import { createHash, randomUUID } from 'node:crypto';
@@ -48,7 +47,7 @@ function buildValidScan(zone: Zone, member: Member, scannedAt: Date, receivedAt:
 }
 
 interface ScheduleHistory {
-  schedule: Schedule;
+  schedule: ScheduleTiming;
   site: Site;
   zones: Zone[];
   members: Member[];
@@ -87,8 +86,8 @@ export function generateScans({
   );
 }
 
-/** Stores past scans in bulk, then lets the server create the schedules' slots and credit them. */
-export async function writeHistory(scans: Scan[], schedules: Schedule[]): Promise<void> {
+/** Stores past scans in bulk, with the latest scan of each zone and member. */
+export async function writeScans(scans: Scan[]): Promise<void> {
   for (const batchScans of chunk(scans, WRITE_BATCH_SIZE)) {
     const batch = database.firestore.batch();
     for (const scan of batchScans) batch.set(database.scans.doc(scan.id), scan);
@@ -105,6 +104,4 @@ export async function writeHistory(scans: Scan[], schedules: Schedule[]): Promis
     batch.update(database.members.doc(memberId), { lastScanAt: scannedAt });
   }
   await batch.commit();
-
-  for (const { id } of schedules) await syncScheduleSlots(id, { ...backend, now: new Date() });
 }

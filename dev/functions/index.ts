@@ -24,5 +24,6 @@ export default {
   runSlotJobAt: onCall({ region: FUNCTIONS_REGION }, ({ data }) =>
     runSlotJobAt(new Date(datetimeField.validateSync(data.now))),
   ),
+  returnEmptyResponse: onCall({ region: FUNCTIONS_REGION }, () => null),
   listZoneLabels: onCall({ region: FUNCTIONS_REGION }, () => listZoneLabels(dependencies.database)),
 };

@@ -12,6 +12,7 @@ const DATE_PATTERNS = {
   month: { en: 'MMM', es: 'MMM' },
   monthDay: { en: 'MMM d', es: 'd MMM' },
   monthDayYear: { en: 'MMM d, yyyy', es: 'd MMM yyyy' },
+  monthYear: { en: 'MMMM yyyy', es: 'MMMM yyyy' },
   weekdayInitial: { en: 'EEEEE', es: 'EEEEE' },
   weekdayShort: { en: 'EEE', es: 'EEE' },
   weekdayLong: { en: 'EEEE', es: 'EEEE' },
