@@ -1,5 +1,10 @@
 import { buildTagUri } from '@tidystamp/domain';
-import { decodeQrCodes, extractPdfText, extractRawPdfText, renderPdfPages } from '../../../../test/support/pdf';
+import {
+  decodeQrCodes,
+  extractPdfText,
+  extractRawPdfText,
+  renderPdfPages,
+} from '../../../../test/support/pdf';
 import { createChromiumPrinter, SPECIAL_NAMES } from '../../../../test/support/reports';
 import { buildLabelDocument } from './labels';
 

@@ -17,58 +17,68 @@ import {
 } from './workbookParts';
 import { createZipWriter } from './zipArchive';
 
-const ROWS_PER_CHUNK = 500;
+const ROWS_PER_CHUNK = 1_000;
 const COMPRESSION_LEVEL = 1;
 /** Excel's serial number of 1970-01-01. */
 const UNIX_EPOCH_SERIAL = 25_569;
 const COLUMN_LETTERS = 'ABCDEF';
 const FIRST_SCAN_ROW_NUMBER = 2;
 
-export interface WorkbookContent {
+interface WorkbookContent {
   baseName: string;
   scans: ReportScan[];
   timeZone: string;
   language: Language;
 }
 
-interface Cell {
-  value: string | number;
-  style: keyof typeof CELL_STYLES;
-}
-
 /** The index of each distinct text, in insertion order. iOS previews show no inline strings. */
 type SharedStrings = Map<string, number>;
 
-function buildHeaderCells({ timeZone, language }: WorkbookContent): Cell[] {
-  const { date, time, zone, member, method, valid } = documentTexts[language].columns;
-  const titles = [date, `${time} (${getTimeZoneCity(timeZone)})`, zone, member, method, valid];
-  return titles.map((value) => ({ value, style: 'header' }));
+function buildTextCell(
+  reference: string,
+  text: string,
+  sharedStrings: SharedStrings,
+  styleIndex: number = CELL_STYLES.text,
+): string {
+  if (!sharedStrings.has(text)) sharedStrings.set(text, sharedStrings.size);
+  return `<c r="${reference}" s="${styleIndex}" t="s"><v>${sharedStrings.get(text)}</v></c>`;
 }
 
-function buildScanCells(scan: ReportScan, { timeZone, language }: WorkbookContent): Cell[] {
+function buildHeaderRow(
+  { timeZone, language }: WorkbookContent,
+  sharedStrings: SharedStrings,
+): string {
+  const { date, time, zone, member, method, valid } = documentTexts[language].columns;
+  const titles = [date, `${time} (${getTimeZoneCity(timeZone)})`, zone, member, method, valid];
+  const cells = titles.map((title, index) =>
+    buildTextCell(`${COLUMN_LETTERS[index]}1`, title, sharedStrings, CELL_STYLES.header),
+  );
+  return `<row r="1">${cells.join('')}</row>`;
+}
+
+function buildScanRow(
+  scan: ReportScan,
+  rowNumber: number,
+  { timeZone, language }: WorkbookContent,
+  sharedStrings: SharedStrings,
+): string {
   const { yes, no } = documentTexts[language];
   // Whole seconds, because Excel would display 23:59:59.6 as midnight.
   const wallClockSeconds = Math.floor(
     getWallClockMs(scan.scannedAt.getTime(), timeZone) / millisecondsInSecond,
   );
-  return [
-    { value: UNIX_EPOCH_SERIAL + Math.floor(wallClockSeconds / secondsInDay), style: 'date' },
-    { value: (wallClockSeconds % secondsInDay) / secondsInDay, style: 'time' },
-    { value: scan.zoneName ?? '', style: 'text' },
-    { value: scan.memberName, style: 'text' },
-    { value: formatScanMethod(scan.method), style: 'text' },
-    { value: scan.valid ? yes : no, style: 'text' },
-  ];
-}
-
-function buildRowXml(cells: Cell[], rowNumber: number, sharedStrings: SharedStrings): string {
-  const cellElements = cells.map(({ value, style }, columnIndex) => {
-    const attributes = `r="${COLUMN_LETTERS[columnIndex]}${rowNumber}" s="${CELL_STYLES[style]}"`;
-    if (typeof value === 'number') return `<c ${attributes}><v>${value}</v></c>`;
-    if (!sharedStrings.has(value)) sharedStrings.set(value, sharedStrings.size);
-    return `<c ${attributes} t="s"><v>${sharedStrings.get(value)}</v></c>`;
-  });
-  return `<row r="${rowNumber}">${cellElements.join('')}</row>`;
+  const dateSerial = UNIX_EPOCH_SERIAL + Math.floor(wallClockSeconds / secondsInDay);
+  const dayFraction = (wallClockSeconds % secondsInDay) / secondsInDay;
+  return (
+    `<row r="${rowNumber}">` +
+    `<c r="A${rowNumber}" s="${CELL_STYLES.date}"><v>${dateSerial}</v></c>` +
+    `<c r="B${rowNumber}" s="${CELL_STYLES.time}"><v>${dayFraction}</v></c>` +
+    buildTextCell(`C${rowNumber}`, scan.zoneName ?? '', sharedStrings) +
+    buildTextCell(`D${rowNumber}`, scan.memberName, sharedStrings) +
+    buildTextCell(`E${rowNumber}`, formatScanMethod(scan.method), sharedStrings) +
+    buildTextCell(`F${rowNumber}`, scan.valid ? yes : no, sharedStrings) +
+    '</row>'
+  );
 }
 
 /** One row for each scan. Rows are compressed in chunks, so the sheet's XML is never held whole. */
@@ -88,11 +98,11 @@ export async function buildWorkbook(
 
   const sheet = writer.addEntry(SHEET_PATH);
   const { prefix, suffix } = buildSheetEnvelope(rowCount);
-  sheet.push(strToU8(prefix + buildRowXml(buildHeaderCells(content), 1, sharedStrings)));
+  sheet.push(strToU8(prefix + buildHeaderRow(content, sharedStrings)));
   for (let offset = 0; offset < scans.length; offset += ROWS_PER_CHUNK) {
     const rows = scans.slice(offset, offset + ROWS_PER_CHUNK).map((scan, index) => {
       const rowNumber = FIRST_SCAN_ROW_NUMBER + offset + index;
-      return buildRowXml(buildScanCells(scan, content), rowNumber, sharedStrings);
+      return buildScanRow(scan, rowNumber, content, sharedStrings);
     });
     sheet.push(strToU8(rows.join('')));
     await onProgress((offset + rows.length) / scans.length);
