@@ -10,7 +10,7 @@ import {
   submitScan,
 } from '../../dev/data/builders';
 import {
-  closeClients,
+  tearDownReportFixtures,
   createReportFixture,
   signInClient,
   writeZoneRecords,
@@ -21,7 +21,7 @@ import { readWorkbookRows } from '../support/reports';
 
 const MIDWEEK = '2026-03-09T12:00-04:00';
 
-afterAll(closeClients);
+afterAll(tearDownReportFixtures);
 
 function getCurrentWeek(site) {
   return getPresetRange('last7Days', getLocalDate(new Date(), site.timeZone));

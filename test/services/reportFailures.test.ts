@@ -2,7 +2,7 @@ import { getFailureReason, LIMITS } from '@tidystamp/domain';
 import { REPORT_PAGE_SIZE } from '../../apps/manager/src/services/reportReads';
 import { createSite } from '../../dev/data/builders';
 import {
-  closeClients,
+  tearDownReportFixtures,
   createReportFixture,
   writeZoneRecords,
 } from '../support/backend/reportFixtures';
@@ -19,7 +19,7 @@ beforeAll(async () => {
   await writeZoneRecords('scans', fixture.zone, scans);
 });
 afterEach(() => jest.restoreAllMocks());
-afterAll(closeClients);
+afterAll(tearDownReportFixtures);
 
 /** Returns a mock through which each request for a page of scans passes. */
 function interceptScanPages() {

@@ -1,7 +1,7 @@
 import { fetchChartBars } from '../../apps/manager/src/services/reportPreview';
 import { createSite, createSupervisor, createZone } from '../../dev/data/builders';
 import {
-  closeClients,
+  tearDownReportFixtures,
   createReportFixture,
   signInClient,
   writeZoneRecords,
@@ -26,7 +26,7 @@ beforeAll(async () => {
     buildReportSlot('2090-01-05T11:00Z', 'pending'),
   ]);
 });
-afterAll(closeClients);
+afterAll(tearDownReportFixtures);
 
 async function fetchCounts(app, siteIds) {
   const bars = await fetchChartBars({ app, orgId: fixture.manager.orgId, siteIds }, RANGE, NOW);

@@ -16,6 +16,8 @@ import { createChromiumPrinter } from '../reports';
 // The SDK logs each failed request in full, and these tests cause failures on purpose.
 setLogLevel('silent');
 
+const BATCH_SIZE = 500;
+
 /** New York moves from UTC-5 to UTC-4 on March 8. */
 export const DST_WEEK = { startDate: '2026-03-05', endDate: '2026-03-11' };
 
@@ -26,7 +28,15 @@ export async function signInClient(account) {
   return app;
 }
 
-export async function closeClients() {
+const writtenReferences = [];
+
+/** The emulator scans a whole collection for each query, so bulk records would slow later tests. */
+export async function tearDownReportFixtures() {
+  for (const references of chunk(writtenReferences, BATCH_SIZE)) {
+    const batch = backend.database.firestore.batch();
+    for (const reference of references) batch.delete(reference);
+    await batch.commit();
+  }
   await Promise.all([...getApps().map(deleteApp), backend.database.firestore.terminate()]);
 }
 
@@ -39,10 +49,12 @@ export async function writeZoneRecords(collectionName, zone, records) {
     zoneId: zone.id,
     zoneName: zone.name,
   };
-  for (const batchRecords of chunk(records, 500)) {
+  for (const batchRecords of chunk(records, BATCH_SIZE)) {
     const batch = firestore.batch();
     for (const { id = randomUUID(), ...record } of batchRecords) {
-      batch.set(firestore.collection(collectionName).doc(id), { ...record, ...zoneFields, id });
+      const reference = firestore.collection(collectionName).doc(id);
+      writtenReferences.push(reference);
+      batch.set(reference, { ...record, ...zoneFields, id });
     }
     await batch.commit();
   }

@@ -7,6 +7,7 @@ import {
   getDayOfWeek,
   type LocalDate,
 } from '@tidystamp/domain';
+import { getMonthStart } from '@tidystamp/domain/reports';
 import {
   Column,
   Icon,
@@ -18,9 +19,7 @@ import {
   Touchable,
   useLanguage,
 } from '@tidystamp/ui';
-import { addMonths } from 'date-fns/addMonths';
 import { daysInWeek } from 'date-fns/constants';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import { chunk } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { upperFirst } from 'es-toolkit/string';
@@ -44,12 +43,6 @@ interface CalendarMonthProps extends CalendarBounds {
   initialDate?: LocalDate;
   getSelection: (localDate: LocalDate) => DaySelection;
   onPressDate: (localDate: LocalDate) => void;
-}
-
-function getMonthStart(localDate: LocalDate, monthOffset = 0): LocalDate {
-  return convertFromDeviceDate(
-    startOfMonth(addMonths(convertToDeviceDate(localDate), monthOffset)),
-  );
 }
 
 /**
@@ -96,7 +89,7 @@ export function CalendarMonth({
           onPress={() => setMonthStart(getMonthStart(monthStart, -1))}
         />
         <Text role="heading" aria-live="polite" variant="heading">
-          {`${upperFirst(formatLocalDate(monthStart, 'month', language))} ${monthStart.slice(0, 4)}`}
+          {upperFirst(formatLocalDate(monthStart, 'monthYear', language))}
         </Text>
         <MonthButton
           direction="next"

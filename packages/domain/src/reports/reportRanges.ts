@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { chunk, groupBy } from 'es-toolkit/array';
 import { LIMITS } from '../limits';
 import type { LocalDate } from '../records';
@@ -8,21 +9,22 @@ import {
   type LocalDateRange,
 } from '../time/localDates';
 
-const DAYS_PER_WEEK = 7;
 const MAX_CHART_BARS = 14;
 
 export type RangePreset = 'last7Days' | 'thisMonth' | 'lastMonth' | 'longest';
 export type ChartUnit = 'day' | 'week' | 'month';
 
-function getMonthStart(localDate: LocalDate): LocalDate {
-  return `${localDate.slice(0, 7)}-01`;
+/** The first date of the month that is `monthOffset` months after that of `localDate`. */
+export function getMonthStart(localDate: LocalDate, monthOffset = 0): LocalDate {
+  const monthIndex = Number(localDate.slice(5, 7)) - 1 + monthOffset;
+  return new Date(Date.UTC(Number(localDate.slice(0, 4)), monthIndex)).toISOString().slice(0, 10);
 }
 
 /** Every preset but `lastMonth` ends on `today`. */
 export function getPresetRange(preset: RangePreset, today: LocalDate): LocalDateRange {
   switch (preset) {
     case 'last7Days':
-      return { startDate: addLocalDays(today, 1 - DAYS_PER_WEEK), endDate: today };
+      return { startDate: addLocalDays(today, 1 - daysInWeek), endDate: today };
     case 'thisMonth':
       return { startDate: getMonthStart(today), endDate: today };
     case 'lastMonth':
@@ -35,7 +37,7 @@ export function getPresetRange(preset: RangePreset, today: LocalDate): LocalDate
 export function getChartUnit(range: LocalDateRange): ChartUnit {
   const dayCount = countRangeDays(range);
   if (dayCount <= MAX_CHART_BARS) return 'day';
-  return dayCount <= MAX_CHART_BARS * DAYS_PER_WEEK ? 'week' : 'month';
+  return dayCount <= MAX_CHART_BARS * daysInWeek ? 'week' : 'month';
 }
 
 /** One range for each bar. Weeks count from the first date, and months follow the calendar. */
@@ -44,8 +46,8 @@ export function splitChartRange(range: LocalDateRange): LocalDateRange[] {
   const unit = getChartUnit(range);
   const dateGroups =
     unit === 'month'
-      ? Object.values(groupBy(dates, getMonthStart))
-      : chunk(dates, unit === 'week' ? DAYS_PER_WEEK : 1);
+      ? Object.values(groupBy(dates, (localDate) => getMonthStart(localDate)))
+      : chunk(dates, unit === 'week' ? daysInWeek : 1);
   return dateGroups.map((group) => ({
     startDate: group[0] as LocalDate,
     endDate: group[group.length - 1] as LocalDate,

@@ -32,7 +32,10 @@ test('prints every active zone by default', async () => {
 
   await pressButton('Print / Share 2 labels');
 
-  await waitFor(() => expect(documents.shareFile).toHaveBeenCalled());
+  await waitFor(() => {
+    expect(documents.shareFile).toHaveBeenCalled();
+    expect(screen.getByRole('button', { name: 'Print / Share 2 labels' })).toBeEnabled();
+  });
   const [html] = documents.renderPdf.mock.lastCall;
   expect(html.match(/Attic|Kitchen|Lobby/g)).toEqual(['Kitchen', 'Lobby']);
 });
@@ -42,10 +45,11 @@ test('asks for a zone when none is selected', async () => {
 
   await pressButton('Zones: All 2 zones');
   await pressButton('Select none');
-  await pressButton('Done');
 
-  expect(await screen.findByText('Choose at least one zone.')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Print / Share 0 labels' })).toBeDisabled();
+  // The open sheet hides the screen under it from queries.
+  const queryOptions = { includeHiddenElements: true };
+  expect(screen.getByText('Choose at least one zone.', queryOptions)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Print / Share 0 labels', queryOptions)).toBeDisabled();
 });
 
 test('shows a failed print job', async () => {
