@@ -1,4 +1,4 @@
-import { createManager, generateEmail, TEST_PASSWORD } from '../../dev/data/builders';
+import { createManager, createSite, generateEmail, TEST_PASSWORD } from '../../dev/data/builders';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/environment';
 import {
   createAuthAccount,
@@ -6,7 +6,14 @@ import {
   getHeading,
   submitSignIn,
 } from '../support/browser/accountSteps';
-import { expect, getButton, readStorage, test } from '../support/browser/fixtures';
+import {
+  expect,
+  getButton,
+  getVisibleText,
+  readStorage,
+  test,
+  waitUntilStored,
+} from '../support/browser/fixtures';
 import { MANAGER_URL } from '../support/browser/managerApp';
 
 const ACTION_CODES_URL = `http://${LOOPBACK_HOST}:${PORTS.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`;
@@ -61,4 +68,16 @@ test('the next sign-in finishes an interrupted sign-up', async ({ page }) => {
   await getButton(page, 'Create organization').click();
 
   await expect(getHeading(page, 'Create your first site')).toBeVisible();
+});
+
+test('a restart shows the cached sites before Auth answers', async ({ page }) => {
+  const manager = await createManager();
+  await createSite(manager, { name: 'Gym North' });
+  await submitSignIn(page, manager.email);
+  await waitUntilStored(page, 'Gym North');
+  await page.route(/accounts:lookup/, () => {});
+
+  await page.reload();
+
+  await expect(getVisibleText(page, 'Gym North')).toBeVisible();
 });

@@ -22,7 +22,8 @@ export interface AuthAccount {
   email: string;
 }
 
-function getAuthUser(auth: Auth): AuthUser {
+async function getAuthUser(auth: Auth): Promise<AuthUser> {
+  await auth.authStateReady();
   if (!auth.currentUser) throw new Error('auth.currentUser must be set, got null');
   return auth.currentUser;
 }
@@ -84,7 +85,7 @@ export async function requestPasswordReset(
 }
 
 export async function reauthenticate(auth: Auth, password: string): Promise<void> {
-  const authUser = getAuthUser(auth);
+  const authUser = await getAuthUser(auth);
   const credential = EmailAuthProvider.credential(authUser.email ?? '', password);
   await reauthenticateWithCredential(authUser, credential);
 }
@@ -95,11 +96,11 @@ export async function changePassword(
   newPassword: string,
 ): Promise<void> {
   await reauthenticate(auth, currentPassword);
-  await updatePassword(getAuthUser(auth), newPassword);
+  await updatePassword(await getAuthUser(auth), newPassword);
 }
 
 /** Refreshes the ID token, which also signs out an account that the server has deleted. */
 export async function fetchRemovalClaim(auth: Auth): Promise<boolean> {
-  const { claims } = await getIdTokenResult(getAuthUser(auth), true);
+  const { claims } = await getIdTokenResult(await getAuthUser(auth), true);
   return claims.removedFromOrganization === true;
 }

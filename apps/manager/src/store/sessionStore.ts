@@ -1,4 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { object, string } from 'yup';
 import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
 import type { AuthAccount } from '../services/authentication';
 
 interface SessionState {
@@ -8,7 +11,23 @@ interface SessionState {
   isSigningUp: boolean;
 }
 
-export const useSessionStore = create<SessionState>(() => ({
-  authAccount: undefined,
-  isSigningUp: false,
-}));
+const storedSessionSchema = object({
+  authAccount: object({ uid: string().required(), email: string().required() }).required(),
+}).required();
+
+/** What Auth has already reported takes precedence over the stored copy. */
+function mergeStoredSession(storedSession: unknown, state: SessionState): SessionState {
+  if (state.authAccount !== undefined) return state;
+  if (!storedSessionSchema.isValidSync(storedSession, { strict: true })) return state;
+  return { ...state, authAccount: storedSession.authAccount };
+}
+
+/** Auth reports a restored account only after a request, so a stored copy opens the cache sooner. */
+export const useSessionStore = create<SessionState>()(
+  persist((): SessionState => ({ authAccount: undefined, isSigningUp: false }), {
+    name: 'session',
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ authAccount }) => ({ authAccount }),
+    merge: mergeStoredSession,
+  }),
+);
