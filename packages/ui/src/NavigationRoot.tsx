@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
+import { SheetHost } from './overlays/SheetHost';
 import { useAppTheme } from './theme/useAppTheme';
 
 type NavigationRootProps<ParamList extends object> = ComponentProps<
@@ -14,7 +14,7 @@ export function NavigationRoot<ParamList extends object>({
 }: NavigationRootProps<ParamList>): ReactNode {
   return (
     <NavigationContainer<ParamList> theme={useAppTheme().navigation} {...containerProps}>
-      <Portal.Host>{children}</Portal.Host>
+      <SheetHost>{children}</SheetHost>
     </NavigationContainer>
   );
 }

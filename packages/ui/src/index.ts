@@ -29,6 +29,7 @@ export * from './forms/TextInput';
 export * from './forms/useDiscardGuard';
 export * from './forms/useFormSubmission';
 export * from './forms/useSchemaForm';
+export * from './hooks/useAnnouncement';
 export * from './hooks/useCurrentTime';
 export * from './hooks/useDisclosure';
 export * from './i18n/createI18n';

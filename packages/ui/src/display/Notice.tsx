@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, spacing, TONES, type Tone } from '../theme/tokens';
 import { usePalette } from '../theme/useAppTheme';
 import { Icon } from './Icon';
@@ -24,9 +25,7 @@ export function Notice({
   const palette = usePalette();
   const { foreground, background } = TONES[tone];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View

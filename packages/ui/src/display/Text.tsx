@@ -9,6 +9,7 @@ interface TextProps extends NativeTextProps {
   /** Defaults to `textSecondary` for a caption and to `text` otherwise. */
   color?: ColorName;
   align?: 'center' | 'right';
+  'aria-live'?: 'polite';
 }
 
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactNode {
@@ -16,6 +17,8 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
   const colorName = color ?? (variant === 'caption' ? 'textSecondary' : 'text');
   return (
     <NativeText
+      // Unlike View, React Native's Text does not map `aria-live` to the native prop.
+      accessibilityLiveRegion={props['aria-live']}
       {...props}
       style={[
         typography[variant],

@@ -2,6 +2,7 @@ import { isValidationCode } from '@tidystamp/domain';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../display/Text';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Column } from '../layout/Flex';
 
 export interface FieldProps {
@@ -14,13 +15,15 @@ export interface FieldProps {
 /** A label above a control, with its error or hint below. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>): ReactNode {
   const { t } = useTranslation('common');
+  const errorMessage = error && isValidationCode(error) ? t(`validation.${error}`) : error;
+  useAnnouncement(errorMessage);
   return (
     <Column gap="xs">
       <Text variant="label">{label}</Text>
       {children}
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="label" color="missed">
-          {isValidationCode(error) ? t(`validation.${error}`) : error}
+        <Text role="alert" variant="label" color="missed">
+          {errorMessage}
         </Text>
       )}
       {error === undefined && hint !== undefined && <Text variant="caption">{hint}</Text>}

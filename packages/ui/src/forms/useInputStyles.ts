@@ -27,7 +27,8 @@ export const useInputStyles = createStylesHook((palette) => ({
   },
   multilineInput: {
     minHeight: 120,
-    maxHeight: 240,
+    // Fits between the header and the footer of a 640-point phone whose keyboard is open.
+    maxHeight: 160,
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },

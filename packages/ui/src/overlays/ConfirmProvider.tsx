@@ -7,12 +7,17 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { Modal } from 'react-native-paper';
 import { Button } from '../controls/Button';
 import { Text } from '../display/Text';
 import { Column } from '../layout/Flex';
 import { radii, spacing } from '../theme/tokens';
+import { createStylesHook } from '../theme/useAppTheme';
+import { useOverlayBounds } from './useOverlayBounds';
+
+const MAX_DIALOG_WIDTH = 400;
+const DIALOG_WIDTH_FRACTION = 0.88;
 
 interface ConfirmOptions {
   title: string;
@@ -40,6 +45,8 @@ export function useConfirmation(): RequestConfirmation {
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation('common');
+  const styles = useStyles();
+  const bounds = useOverlayBounds(MAX_DIALOG_WIDTH, DIALOG_WIDTH_FRACTION);
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
 
   const requestConfirmation = useCallback<RequestConfirmation>((options) => {
@@ -58,8 +65,14 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
         {children}
       </Column>
       {request && (
-        <Dialog visible onDismiss={() => submitAnswer(false)} style={styles.dialog}>
-          <ScrollView>
+        // Paper's Dialog cannot translate the label of its backdrop.
+        <Modal
+          visible
+          onDismiss={() => submitAnswer(false)}
+          overlayAccessibilityLabel={t('actions.dismiss')}
+          contentContainerStyle={[styles.dialog, bounds]}
+        >
+          <ScrollView alwaysBounceVertical={false}>
             <View role="alertdialog" aria-label={request.title} style={styles.content}>
               <Text role="heading" variant="title">
                 {request.title}
@@ -79,20 +92,14 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
               />
             </View>
           </ScrollView>
-        </Dialog>
+        </Modal>
       )}
     </ConfirmContext>
   );
 }
 
-const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '90%',
-    borderRadius: radii.sheet,
-  },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+const useStyles = createStylesHook((palette) => ({
+  dialog: { alignSelf: 'center', borderRadius: radii.sheet, backgroundColor: palette.surface },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
   message: { marginBottom: spacing.md },
-});
+}));

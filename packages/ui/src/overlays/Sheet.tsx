@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -11,6 +12,8 @@ import { Text } from '../display/Text';
 import type { DisclosureProps } from '../hooks/useDisclosure';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '../theme/tokens';
 import { createStylesHook } from '../theme/useAppTheme';
+import { useSheetRegistration } from './SheetHost';
+import { useOverlayBounds } from './useOverlayBounds';
 
 const SLIDE_DISTANCE = 80;
 const SLIDE_DURATION_MS = 200;
@@ -23,20 +26,36 @@ interface SheetProps extends DisclosureProps {
 }
 
 /**
- * A bottom sheet. Its children render in the nearest `Portal.Host` and mount on each opening.
+ * A bottom sheet. Its children render in the nearest `SheetHost` and mount on each opening.
  * Keep a text field's state inside the children: a portal delivers props one render late.
  */
 export function Sheet(props: SheetProps): ReactNode {
+  const { isOpen, onClose, isFullHeight } = props;
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const bounds = useOverlayBounds(MAX_CONTENT_WIDTH);
+  const navigation = use(NavigationContext);
+
+  useSheetRegistration(isOpen);
+
+  // A tapped push or an NFC tag opens another screen, which this sheet would cover.
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [isOpen, navigation, onClose],
+  );
+
   return (
     <Portal>
       <Modal
-        visible={props.isOpen}
-        onDismiss={props.onClose}
+        visible={isOpen}
+        onDismiss={onClose}
         overlayAccessibilityLabel={t('actions.dismiss')}
         style={styles.modal}
-        contentContainerStyle={[styles.container, props.isFullHeight && styles.fullHeight]}
+        contentContainerStyle={[
+          styles.container,
+          bounds,
+          isFullHeight && { height: bounds.maxHeight },
+        ]}
       >
         <SheetPanel {...props} />
       </Modal>
@@ -77,14 +96,7 @@ function SheetPanel({ isOpen, onClose, title, children }: SheetProps): ReactNode
 
 const useStyles = createStylesHook((palette) => ({
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
-  container: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    maxHeight: '92%',
-    borderRadius: radii.sheet,
-  },
-  fullHeight: { height: '92%' },
+  container: { alignSelf: 'center', borderRadius: radii.sheet },
   panel: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,6 +1,8 @@
 import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '../theme/tokens';
 
 const TOAST_DURATION_MS = 4_000;
@@ -19,23 +21,25 @@ export function useToast(): ShowToast {
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [message, setMessage] = useState<string | null>(null);
+  useAnnouncement(message);
   return (
     <ToastContext value={setMessage}>
       {children}
       {message !== null && (
-        <View style={styles.overlay}>
+        <KeyboardStickyView style={styles.overlay}>
           <Snackbar
             key={message}
             visible
             duration={TOAST_DURATION_MS}
             onDismiss={() => setMessage(null)}
             pointerEvents="none"
+            accessibilityLiveRegion="none"
             wrapperStyle={styles.wrapper}
             style={styles.toast}
           >
             {message}
           </Snackbar>
-        </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );
