@@ -5,7 +5,7 @@ export const EXPO_ENVIRONMENT = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TEL
 
 /** Runs the Expo CLI in `projectDirectory` and returns its standard output. */
 export function runExpo(projectDirectory: string, commandArguments: string[]): string {
-  console.log(`${projectDirectory}: expo ${commandArguments.join(' ')}`);
+  process.stdout.write(`${projectDirectory}: expo ${commandArguments.join(' ')}\n`);
   return execFileSync(process.execPath, [EXPO_CLI_PATH, ...commandArguments], {
     cwd: projectDirectory,
     env: EXPO_ENVIRONMENT,

@@ -14,6 +14,8 @@ module.exports = createAppConfig({
     en: { NFCReaderUsageDescription: "Tidystamp writes a zone's code to an NFC tag." },
     es: { NFCReaderUsageDescription: 'Tidystamp graba el código de una zona en una etiqueta NFC.' },
   },
+  // expo-notifications declares it to restore scheduled notifications, and the app schedules none.
+  blockedPermissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
   android: { googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined },
   plugins: [
     [

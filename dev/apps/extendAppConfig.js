@@ -1,7 +1,9 @@
+const { cloneDeepWith } = require('es-toolkit/object');
+
 /** An app's Expo config for its development entry: the same native set-up, plus the browser. */
 function extendAppConfig(appConfig, appDirectory) {
-  const relocatedConfig = JSON.parse(
-    JSON.stringify(appConfig).replaceAll('"./assets/', `"${appDirectory}/assets/`),
+  const relocatedConfig = cloneDeepWith(appConfig, (value) =>
+    typeof value === 'string' ? value.replace(/^\.\//, `${appDirectory}/`) : undefined,
   );
   return {
     ...relocatedConfig,
