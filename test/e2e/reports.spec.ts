@@ -100,7 +100,7 @@ test('Print labels prints only the selected zones', async ({ page }) => {
   await openCard(page, 'Gym North');
   await selectMenuEntry(page, 'Print all labels');
 
-  await getButton(page, 'Zones: All 3 zones').click();
+  await getButton(page, 'Zones at Gym North: All 3 zones').click();
   await page.getByRole('checkbox', { name: 'Lobby' }).click();
   await getButton(page, 'Done').click();
   const { bytes } = await downloadFile(getButton(page, 'Print / Share 2 labels'));

@@ -87,6 +87,13 @@ for (const language of LANGUAGES) {
     await getVisibleText(page, t('common:failures.unexpected_error')).waitFor();
     await captureScreen(page, 'manager/reports-failed', language);
 
+    await page.getByRole('radio', { name: t('reports.customRange') }).click();
+    await pressCalendarDay(page, today, language);
+    await pressCalendarDay(page, addLocalDays(today, -240), language);
+    await getButton(page, t('reports.calendar.apply')).click();
+    await waitForChart(page, 'month');
+    await captureScreen(page, 'manager/reports-by-month', language);
+
     await selectSite(page, LONG_SITE_NAME);
     await getVisibleText(page, t('reports.preview.emptyTitle')).waitFor();
     await captureScreen(page, 'manager/reports-deleted-site', language);

@@ -19,7 +19,7 @@ setLogLevel('silent');
 const BATCH_SIZE = 500;
 
 /** New York moves from UTC-5 to UTC-4 on March 8. */
-export const DST_WEEK = { startDate: '2026-03-05', endDate: '2026-03-11' };
+const DST_WEEK = { startDate: '2026-03-05', endDate: '2026-03-11' };
 
 export async function signInClient(account) {
   const { app, auth } = connectToEmulators(LOOPBACK_HOST, inMemoryPersistence, randomUUID());

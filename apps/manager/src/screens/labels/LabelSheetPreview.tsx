@@ -7,7 +7,7 @@ import { QrCode } from '../../components/QrCode';
 import { LABELS_PER_PAGE } from '../../documents/labels';
 
 const SINGLE_CODE_SIZE = 180;
-const SHEET_CODE_SIZE = 72;
+const SHEET_CODE_SIZE = 76;
 
 /** The first page of the PDF, on white in both themes. */
 export function LabelSheetPreview({ zones }: { zones: Zone[] }): ReactNode {
@@ -16,7 +16,7 @@ export function LabelSheetPreview({ zones }: { zones: Zone[] }): ReactNode {
   const isSingle = zones.length === 1;
   const pageCount = Math.ceil(zones.length / LABELS_PER_PAGE);
   return (
-    <Card>
+    <Card style={styles.card}>
       <View aria-hidden style={styles.page}>
         {zones.slice(0, LABELS_PER_PAGE).map((zone) => (
           <View key={zone.id} style={[styles.label, isSingle && styles.singleLabel]}>
@@ -24,7 +24,7 @@ export function LabelSheetPreview({ zones }: { zones: Zone[] }): ReactNode {
               variant={isSingle ? 'heading' : 'label'}
               color="black"
               align="center"
-              numberOfLines={2}
+              numberOfLines={isSingle ? undefined : 1}
             >
               {zone.name}
             </Text>
@@ -49,6 +49,7 @@ export function LabelSheetPreview({ zones }: { zones: Zone[] }): ReactNode {
 }
 
 const useStyles = createStylesHook((palette) => ({
+  card: { padding: spacing.sm, paddingBottom: spacing.lg },
   page: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -57,7 +58,6 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.white,
   },
   label: {
-    justifyContent: 'space-between',
     width: '31.3%',
     margin: '1%',
     paddingHorizontal: 2,

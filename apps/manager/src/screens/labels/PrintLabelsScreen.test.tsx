@@ -43,7 +43,7 @@ test('prints every active zone by default', async () => {
 test('asks for a zone when none is selected', async () => {
   renderPrintLabels();
 
-  await pressButton('Zones: All 2 zones');
+  await pressButton('Zones at Gym North: All 2 zones');
   await pressButton('Select none');
 
   // The open sheet hides the screen under it from queries.

@@ -96,9 +96,8 @@ function LabelForm({ site, zones }: { site: Site; zones: Zone[] }): ReactNode {
     >
       <ScrollContent>
         <PickerButton
-          label={t('labels.zones')}
+          label={t('labels.siteZones', { siteName: site.name })}
           valueText={describeSelection()}
-          hint={site.name}
           error={selectedCount === 0 ? t('labels.noSelection') : undefined}
           onPress={sheet.onOpen}
         />
