@@ -28,6 +28,8 @@ interface ScanLog {
   firstPageQuery: UseQueryResult<LogRows>;
   /** Every loaded row; the cached first page until the server replies. */
   rows: LogRows | undefined;
+  /** False while `rows` comes from the cache. */
+  isLive: boolean;
   hasNextPage: boolean;
   hasNextPageFailed: boolean;
   loadNextPage: () => void;
@@ -70,6 +72,7 @@ export function useScanLog(logQuery: LogQuery, { isPersisted }: { isPersisted: b
   return {
     firstPageQuery,
     rows,
+    isLive: state !== undefined,
     hasNextPage: state ? state.cursor !== null : rows?.scans.length === logQuery.pageSize,
     hasNextPageFailed: nextPage.isError,
     loadNextPage: () => {

@@ -35,11 +35,17 @@ interface LogListProps {
   onClearFilters: () => void;
 }
 
-function ConnectionBadge({ hasFailed }: { hasFailed: boolean }): ReactNode {
+function ConnectionBadge({
+  isLive,
+  hasFailed,
+}: {
+  isLive: boolean;
+  hasFailed: boolean;
+}): ReactNode {
   const { t } = useTranslation('manager');
   if (useIsOffline()) return null;
   if (hasFailed) return <StatusBadge icon={RefreshCw} tone="due" label={t('scans.reconnecting')} />;
-  return <StatusBadge icon={Radio} tone="done" label={t('scans.live')} />;
+  return isLive && <StatusBadge icon={Radio} tone="done" label={t('scans.live')} />;
 }
 
 export function LogList({ site, filter, onClearFilters }: LogListProps): ReactNode {
@@ -56,7 +62,7 @@ export function LogList({ site, filter, onClearFilters }: LogListProps): ReactNo
     const scannedAtRange = dateRange && getInstantRange(dateRange, timeZone);
     return { siteId, zoneId, memberId, scannedAtRange, pageSize: PAGE_SIZE };
   }, [siteId, timeZone, filter]);
-  const { firstPageQuery, rows, hasNextPage, hasNextPageFailed, loadNextPage } = useScanLog(
+  const { firstPageQuery, rows, isLive, hasNextPage, hasNextPageFailed, loadNextPage } = useScanLog(
     logQuery,
     { isPersisted: !isFiltered },
   );
@@ -69,7 +75,9 @@ export function LogList({ site, filter, onClearFilters }: LogListProps): ReactNo
         <View style={{ paddingTop: index === 0 ? 0 : spacing.md, paddingBottom: spacing.md }}>
           <SectionTitle
             title={formatDayLabel(item.localDate, today)}
-            trailing={index === 0 && <ConnectionBadge hasFailed={hasListenerFailed} />}
+            trailing={
+              index === 0 && <ConnectionBadge isLive={isLive} hasFailed={hasListenerFailed} />
+            }
           />
         </View>
       );

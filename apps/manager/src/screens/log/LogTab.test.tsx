@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { range } from 'es-toolkit';
 import * as logSource from '../../services/scanLog/logSource';
 import {
   buildHistory,
@@ -13,8 +12,10 @@ import { renderScreen } from '../../testSupport/renderScreen';
 import { LogTab } from './LogTab';
 import * as scanMethods from './scanMethods';
 
-/** The height that the component test set-up gives every list item. */
+// The component test set-up reports these sizes to every list.
 const ROW_HEIGHT = 70;
+const VIEWPORT_HEIGHT = 844;
+
 const site = { id: 'gym', name: 'Gym North', timeZone: 'America/New_York' };
 const zones = [
   { id: 'lobby', name: 'Lobby', type: 'lobby', archived: false },
@@ -56,7 +57,7 @@ async function scrollToRow(rowIndex) {
     nativeEvent: {
       contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT },
       contentSize: { width: 390, height: 0 },
-      layoutMeasurement: { width: 390, height: 844 },
+      layoutMeasurement: { width: 390, height: VIEWPORT_HEIGHT },
     },
   });
   await advanceTime();
@@ -125,16 +126,16 @@ test('scrolling back to an earlier arrival does not replay its tint', async () =
   expect(screen.queryByTestId('arrival-tint')).toBeNull();
 });
 
-test('as many rows are mounted at row 4,900 as at row 100', async () => {
-  const scans = range(5_000).map((index) => buildScan(`scan-${index}`, { ageMs: index * 10_000 }));
-  await renderLog(scans, { queryOverrides: { pageSize: scans.length } });
-  await scrollToRow(100);
-  const mountedRowCount = screen.getAllByTestId('scan-row').length;
+test('scrolling through 5,000 rows keeps at most two screens of them mounted', async () => {
+  await renderLog(buildHistory(5_000), { queryOverrides: { pageSize: 5_000 } });
+  const mountedRowCounts = [];
 
-  await scrollToRow(4_900);
+  for (const rowIndex of [100, 2_500, 5_000]) {
+    await scrollToRow(rowIndex);
+    mountedRowCounts.push(screen.getAllByTestId('scan-row').length);
+  }
 
-  expect(screen.getAllByTestId('scan-row')).toHaveLength(mountedRowCount);
-  expect(mountedRowCount).toBeLessThan(30);
+  expect(Math.max(...mountedRowCounts)).toBeLessThanOrEqual((2 * VIEWPORT_HEIGHT) / ROW_HEIGHT);
 });
 
 test('only the first page is persisted, however far the log is scrolled', async () => {

@@ -1,0 +1,40 @@
+import { subMinutes } from 'date-fns/subMinutes';
+import { createCleaner, createManager, createSite, createZone } from '../../../dev/data/builders';
+import { findTimeZoneAtHour } from '../../../dev/data/findTimeZone';
+import { getManagerTranslator, openDrawerEntry } from './managerApp';
+import { openCard } from './siteScreens';
+
+/** "Gym North", where it is 14:xx now, with the zone "Lobby" and the cleaner "Rosa Ortega". */
+export async function createStaffedSite(language = 'en') {
+  const manager = await createManager({ language });
+  const site = await createSite(manager, { timeZone: findTimeZoneAtHour(14) });
+  const zone = await createZone(manager, site);
+  return { manager, site, zone, cleaner: await createCleaner(manager, [site]) };
+}
+
+export function getIsoTimeAgo(ageMinutes) {
+  return subMinutes(new Date(), ageMinutes).toISOString();
+}
+
+export async function openLog(page, language = 'en') {
+  await openCard(page, 'Gym North');
+  await page.getByRole('tab', { name: getManagerTranslator(language)('sites.tabs.log') }).click();
+}
+
+export function getScanRows(page) {
+  return page.getByTestId('scan-row').filter({ visible: true });
+}
+
+export async function selectFilterOption(page, chipLabel, optionLabel) {
+  await page.getByRole('button', { name: chipLabel, exact: true }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: optionLabel }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+export async function openMemberScans(page, memberName, language = 'en') {
+  await openDrawerEntry(page, 'Team', language);
+  await page.getByRole('button', { name: memberName }).click();
+  await page
+    .getByRole('button', { name: getManagerTranslator(language)('team.recentScans') })
+    .click();
+}
