@@ -68,6 +68,7 @@ const useStyles = createStylesHook((palette) => ({
   frame: {
     width: '70%',
     maxWidth: 320,
+    maxHeight: 320,
     aspectRatio: 1,
     borderWidth: 4,
     borderRadius: 28,

@@ -4,7 +4,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { MemberAssignments } from '@tidystamp/domain';
+import { compactAssignments, type CompactAssignments } from '@tidystamp/domain/agenda';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback } from 'react';
 import { createMemberCaller } from '../services/session';
@@ -13,17 +13,17 @@ import { useDependencies } from './useDependencies';
 const ASSIGNMENTS_QUERY_KEY = ['assignments'];
 const REFETCH_INTERVAL_MS = 5 * millisecondsInMinute;
 
-function useAssignmentsOptions(): UseQueryOptions<MemberAssignments> {
-  const { firebaseClient } = useDependencies();
+function useAssignmentsOptions(): UseQueryOptions<CompactAssignments> {
+  const callFunction = createMemberCaller(useDependencies().firebaseClient);
   return {
     queryKey: ASSIGNMENTS_QUERY_KEY,
-    queryFn: () => createMemberCaller(firebaseClient)('getMemberAssignments', {}),
+    queryFn: async () => compactAssignments(await callFunction('getMemberAssignments', {})),
     meta: { persistence: 'essential' },
   };
 }
 
 /** Keeps the assignments current. A cleaner wakes the phone at every zone, hence the stale time. */
-export function useAssignmentsQuery(): UseQueryResult<MemberAssignments> {
+export function useAssignmentsQuery(): UseQueryResult<CompactAssignments> {
   return useQuery({
     ...useAssignmentsOptions(),
     staleTime: REFETCH_INTERVAL_MS,
@@ -34,7 +34,7 @@ export function useAssignmentsQuery(): UseQueryResult<MemberAssignments> {
 }
 
 /** The last assignments, without a request. */
-export function useAssignments(): MemberAssignments | undefined {
+export function useAssignments(): CompactAssignments | undefined {
   return useQuery({ ...useAssignmentsOptions(), enabled: false }).data;
 }
 

@@ -33,7 +33,7 @@ export const signInTexts = defineTranslations({
     headline: 'Limpia. Escanea.\nListo.',
     introduction: 'Para empezar, abre el enlace que tu gerente te envió por WhatsApp o correo.',
     signingIn: 'Iniciando tu sesión…',
-    scanLink: 'Escanear la pantalla de mi gerente',
+    scanLink: 'Escanear mi enlace',
     pasteLink: 'Pegar mi enlace',
     scannerTitle: 'Escanea tu enlace',
     scannerInstruction: 'Apunta la cámara a la pantalla de tu gerente',

@@ -8,6 +8,8 @@ import {
 import { onAuthStateChanged, signInWithCustomToken, signOut, type Auth } from 'firebase/auth';
 import { ACCESS_FAILURES, useSessionStore, type AccessFailure } from '../store/sessionStore';
 
+const INVITE_CODE_SUFFIX_LENGTH = 8;
+
 type ConfirmSwitch = (memberName: string) => Promise<boolean>;
 
 export function getSignedInMemberId({ currentUser }: Auth): string | null {
@@ -45,6 +47,11 @@ export function createMemberCaller({ auth, callFunction }: FirebaseClient): Call
   };
 }
 
+function isCurrentInvite(inviteCode: string): boolean {
+  const { memberId, inviteCodeSuffix } = useSessionStore.getState();
+  return memberId !== null && inviteCodeSuffix !== null && inviteCode.endsWith(inviteCodeSuffix);
+}
+
 async function redeemInvite(
   { auth, callFunction }: FirebaseClient,
   inviteCode: string,
@@ -57,6 +64,7 @@ async function redeemInvite(
 
   await signInWithCustomToken(auth, invite.customToken);
   useSessionStore.setState({
+    inviteCodeSuffix: inviteCode.slice(-INVITE_CODE_SUFFIX_LENGTH),
     language: isSameMember ? language : (welcomeLanguage ?? invite.language),
     welcomeLanguage: null,
     accessFailure: null,
@@ -71,6 +79,8 @@ export async function signInWithLink(
 ): Promise<AccessFailure | null> {
   const link = parseInviteLink(text, 'member');
   if (link.status !== 'complete') return `link_${link.status}`;
+  // Android delivers the launching link again whenever it restores a killed app.
+  if (isCurrentInvite(link.inviteCode)) return null;
   try {
     await redeemInvite(firebaseClient, link.inviteCode, confirmSwitch);
     return null;

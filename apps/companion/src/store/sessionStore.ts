@@ -24,6 +24,8 @@ const storedSessionSchema = object({
    * takes up to a minute on a connection that carries no data.
    */
   memberId: string().defined().nullable(),
+  /** Recognizes the session's access link without storing a usable code. */
+  inviteCodeSuffix: string().defined().nullable(),
   language: string().oneOf(LANGUAGES).defined().nullable(),
   selectedSiteId: string().defined().nullable(),
   /** Why the last session ended or the last sign-in failed. */
@@ -41,6 +43,7 @@ export const useSessionStore = create<SessionState>()(
   persist(
     (): SessionState => ({
       memberId: null,
+      inviteCodeSuffix: null,
       language: null,
       selectedSiteId: null,
       accessFailure: null,
@@ -52,7 +55,13 @@ export const useSessionStore = create<SessionState>()(
       name: 'session',
       storage: createJSONStorage(() => AsyncStorage),
       partialize: (state) =>
-        pick(state, ['memberId', 'language', 'selectedSiteId', 'accessFailure']),
+        pick(state, [
+          'memberId',
+          'inviteCodeSuffix',
+          'language',
+          'selectedSiteId',
+          'accessFailure',
+        ]),
       merge: (storedState, state) =>
         storedSessionSchema.isValidSync(storedState, { strict: true })
           ? { ...state, ...storedState }

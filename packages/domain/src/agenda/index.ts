@@ -1,1 +1,2 @@
+export * from './compactAssignments';
 export * from './siteAgenda';

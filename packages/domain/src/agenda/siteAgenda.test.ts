@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { compactAssignments } from './compactAssignments';
 import { buildSiteAgenda } from './siteAgenda';
 
 const SITE = { id: 'gym', name: 'Gym North', timeZone: 'UTC' };
@@ -28,7 +29,7 @@ function buildSlot(startTime, overrides) {
 }
 
 function buildAgenda({ zones = [buildZone('lobby')], slots = [], localScans = [] }, now) {
-  return buildSiteAgenda(SITE, { zones, slots }, localScans, now);
+  return buildSiteAgenda(SITE, compactAssignments({ zones, slots }), localScans, now);
 }
 
 test.each([
@@ -71,6 +72,18 @@ test("a zone without slots has the later of the server's and the phone's last cl
   const { entries } = buildAgenda({ zones, localScans }, parseTime('10:00'));
 
   expect(entries).toMatchObject([{ group: 'unscheduled', lastCleanedAt: parseTime('09:00') }]);
+});
+
+test('zones that share a window keep their own status', () => {
+  const zones = [buildZone('kitchen'), buildZone('lobby')];
+  const slots = [buildSlot('10:00', { zoneId: 'kitchen' }), buildSlot('10:00', { status: 'done' })];
+
+  const { entries } = buildAgenda({ zones, slots }, parseTime('10:30'));
+
+  expect(entries.map(({ zone, group }) => `${zone.id} ${group}`)).toEqual([
+    'kitchen due',
+    'lobby done',
+  ]);
 });
 
 test('the zone that is due soonest comes first', () => {

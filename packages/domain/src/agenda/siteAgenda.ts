@@ -1,8 +1,9 @@
 import { groupBy, maxBy, minBy, sortBy } from 'es-toolkit/array';
-import type { AssignedSite, AssignedSlot, AssignedZone, MemberAssignments } from '../callables';
+import type { AssignedSite, AssignedZone } from '../callables';
 import type { Slot } from '../records';
 import { selectCurrentSlots } from '../slots/currentSlots';
 import { isScanInSlot } from '../slots/slotRules';
+import type { CompactAssignments, SlotGroup } from './compactAssignments';
 
 /** A scan made on this phone, which the last assignments may not include yet. */
 export interface LocalScan {
@@ -40,15 +41,22 @@ export interface SiteAgenda {
   totalSlotCount: number;
 }
 
-function convertToAgendaSlot(slot: AssignedSlot, zoneScans: LocalScan[]): AgendaSlot {
-  const times = {
-    dueStart: new Date(slot.dueStart),
-    dueEnd: new Date(slot.dueEnd),
-    graceEnd: new Date(slot.graceEnd),
+function listGroupSlots(
+  group: SlotGroup,
+  scansByZoneId: Record<string, LocalScan[]>,
+): AgendaSlot[] {
+  const timing = {
+    scheduleId: group.scheduleId,
+    localDate: group.localDate,
+    dueStart: new Date(group.dueStart),
+    dueEnd: new Date(group.dueEnd),
+    graceEnd: new Date(group.graceEnd),
   };
-  const isDone =
-    slot.status === 'done' || zoneScans.some((scan) => isScanInSlot(scan.scannedAt, times));
-  return { ...slot, ...times, isDone };
+  return Object.entries(group.isDoneByZoneId).map(([zoneId, isDoneOnServer]) => {
+    const zoneScans = scansByZoneId[zoneId] ?? [];
+    const isDone = isDoneOnServer || zoneScans.some((scan) => isScanInSlot(scan.scannedAt, timing));
+    return { ...timing, zoneId, isDone };
+  });
 }
 
 /** A slot is due only while a scan would still complete it. */
@@ -81,14 +89,14 @@ function getSortTimeMs(entry: AgendaEntry): number {
 /** What a cleaner has to do at `site` today, with the phone's own scans applied. */
 export function buildSiteAgenda(
   site: AssignedSite,
-  assignments: Pick<MemberAssignments, 'zones' | 'slots'>,
+  assignments: CompactAssignments,
   localScans: LocalScan[],
   now: Date,
 ): SiteAgenda {
   const scansByZoneId = groupBy(localScans, (scan) => scan.zoneId);
-  const siteSlots = assignments.slots
-    .filter((slot) => slot.siteId === site.id)
-    .map((slot) => convertToAgendaSlot(slot, scansByZoneId[slot.zoneId] ?? []));
+  const siteSlots = assignments.slotGroups
+    .filter((group) => group.siteId === site.id)
+    .flatMap((group) => listGroupSlots(group, scansByZoneId));
   const currentSlots = selectCurrentSlots(siteSlots, site.timeZone, now);
   const slotsByZoneId = groupBy(currentSlots, (slot) => slot.zoneId);
 

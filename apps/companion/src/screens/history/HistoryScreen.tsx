@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getDeviceTimeZone, useHasConnection } from '@tidystamp/client';
+import { useHasConnection } from '@tidystamp/client';
 import { getLocalDate } from '@tidystamp/domain';
 import {
   Button,
@@ -34,24 +34,23 @@ import { HistoryRow, type HistoryEntry } from './HistoryRow';
 /** Items by day in their site's time zone, newest first. */
 function useHistorySections(): Section<HistoryEntry>[] {
   const { formatDayLabel } = useTimeFormatters();
-  const { findItemZone } = useZoneDirectory();
+  const { findItemZone, defaultTimeZone } = useZoneDirectory();
   const now = useCurrentTime();
   // This tab stays mounted, and regrouping a long history must not delay a scan's confirmation.
   const items = useDeferredValue(useUploadState((state) => state.items));
 
   const entriesByDate = useMemo(() => {
-    const deviceTimeZone = getDeviceTimeZone();
     const entries = orderBy(items, ['createdAtMs'], ['desc']).map((item) => {
       const zone = findItemZone(item);
-      return { item, zone, timeZone: zone?.timeZone ?? deviceTimeZone };
+      return { item, zone, timeZone: zone?.timeZone ?? defaultTimeZone };
     });
     return groupBy(entries, ({ item, timeZone }) =>
       getLocalDate(new Date(item.createdAtMs), timeZone),
     );
-  }, [items, findItemZone]);
+  }, [items, findItemZone, defaultTimeZone]);
 
   return Object.entries(entriesByDate).map(([localDate, entries]) => {
-    const today = getLocalDate(now, entries[0]?.timeZone ?? getDeviceTimeZone());
+    const today = getLocalDate(now, entries[0]?.timeZone ?? defaultTimeZone);
     return { key: localDate, title: formatDayLabel(localDate, today), items: entries };
   });
 }

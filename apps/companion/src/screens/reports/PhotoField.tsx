@@ -71,6 +71,18 @@ export function PhotoField({
   return (
     <Field label={t('report.photos', { photoCount: photoNames.length, limit })}>
       <Column gap="sm">
+        {photoNames.length > 0 && (
+          <View style={styles.grid}>
+            {photoNames.map((name, index) => (
+              <PhotoPreview
+                key={name}
+                name={name}
+                photoNumber={index + 1}
+                onRemove={() => removePhoto(name)}
+              />
+            ))}
+          </View>
+        )}
         <Row wrap gap="sm">
           <Button
             {...sourceButtonProps}
@@ -93,16 +105,6 @@ export function PhotoField({
             onPress={openAppSettings}
           />
         )}
-        <View style={styles.grid}>
-          {photoNames.map((name, index) => (
-            <PhotoPreview
-              key={name}
-              name={name}
-              photoNumber={index + 1}
-              onRemove={() => removePhoto(name)}
-            />
-          ))}
-        </View>
       </Column>
     </Field>
   );

@@ -1,7 +1,17 @@
-import { Column, Icon, radii, spacing, Text, TONES, usePalette, type Tone } from '@tidystamp/ui';
+import {
+  Column,
+  Icon,
+  radii,
+  spacing,
+  Text,
+  TONES,
+  useAnnouncement,
+  usePalette,
+  type Tone,
+} from '@tidystamp/ui';
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 /** Below this window height, or above this title length, the full size would need scrolling. */
 const MIN_FULL_SIZE_HEIGHT = 760;
@@ -20,9 +30,7 @@ export function ResultSummary({ icon, tone, title, children }: ResultSummaryProp
   const isCompact = height < MIN_FULL_SIZE_HEIGHT || title.length > MAX_FULL_SIZE_TITLE_LENGTH;
   const circleStyle = { padding: isCompact ? spacing.md : 22, borderRadius: radii.pill };
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Column gap="md" align="center" justify="center" style={styles.summary}>

@@ -1,4 +1,3 @@
-import { getDeviceTimeZone } from '@tidystamp/client';
 import { formatTime } from '@tidystamp/domain';
 import { Text, useLanguage } from '@tidystamp/ui';
 import Check from 'lucide-react-native/icons/check';
@@ -9,6 +8,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UploadBadge } from '../../components/UploadBadge';
 import { useRefusalMessage } from '../../hooks/useRefusalMessage';
+import { useZoneDirectory } from '../../hooks/useZoneDirectory';
 import type { UploadItem, ZoneSummary } from '../../services/uploads/uploadItems';
 import { ResultSummary } from './ResultSummary';
 
@@ -23,6 +23,7 @@ export function ScanOutcome({ scan, zone, isDuplicate }: ScanOutcomeProps): Reac
   const { t } = useTranslation('companion');
   const language = useLanguage();
   const refusalMessage = useRefusalMessage(scan);
+  const { defaultTimeZone } = useZoneDirectory();
   const { status } = scan;
   const isRefused = status === 'rejected' || status === 'failed';
   const isUnverified = status === 'waiting' && zone === null;
@@ -35,7 +36,7 @@ export function ScanOutcome({ scan, zone, isDuplicate }: ScanOutcomeProps): Reac
     return { icon: Check, tone: 'done', title };
   }
 
-  const timeZone = zone?.timeZone ?? getDeviceTimeZone();
+  const timeZone = zone?.timeZone ?? defaultTimeZone;
   const time = formatTime(new Date(scan.createdAtMs), timeZone, language);
   const locationName = isRefused || isDuplicate ? zone?.name : zone?.siteName;
 

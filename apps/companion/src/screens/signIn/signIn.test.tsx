@@ -88,6 +88,15 @@ test.each([
   expect(auth.currentUser).toBeNull();
 });
 
+test("ignores the current session's own link", async () => {
+  const { server, openLink } = await renderApp({ isSignedIn: false });
+  await openLink(APP_LINK);
+
+  await openLink(APP_LINK);
+
+  expect(server.issueMemberToken).toHaveBeenCalledTimes(1);
+});
+
 test('keeps the session when an expired link is opened', async () => {
   const { server, openLink } = await renderApp();
   server.issueMemberToken.mockRejectedValue(

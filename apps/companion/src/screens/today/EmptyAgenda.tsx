@@ -1,5 +1,5 @@
 import { useHasConnection } from '@tidystamp/client';
-import type { MemberAssignments } from '@tidystamp/domain';
+import type { CompactAssignments } from '@tidystamp/domain/agenda';
 import { EmptyState, Skeleton } from '@tidystamp/ui';
 import Building2 from 'lucide-react-native/icons/building-2';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 interface EmptyAgendaProps {
-  assignments: MemberAssignments | undefined;
+  assignments: CompactAssignments | undefined;
   hasRequestFailed: boolean;
   onRetry: () => void;
 }
