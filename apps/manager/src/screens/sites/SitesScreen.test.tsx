@@ -40,7 +40,9 @@ test('shows failed counts as unavailable instead of zero', async () => {
   renderScreen(SitesScreen, { records: { sites: [site], slots: new Error('count failed') } });
 
   expect(await screen.findByText('Numbers not available')).toBeOnTheScreen();
-  expect(await screen.findByText("We couldn't load today's numbers.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("We couldn't load today's numbers. Trying again…"),
+  ).toBeOnTheScreen();
 });
 
 test.each(['cafe', 'market'])('the search for %j matches the name or the address', async (text) => {
