@@ -1,5 +1,5 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { darkPalette, lightPalette, type Palette } from '../brand/palettes';
 import { fontFamilies } from './tokens';
 
@@ -74,17 +74,20 @@ function createNavigationTheme(palette: Palette, isDark: boolean): NavigationThe
   };
 }
 
-function createTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: Palette): AppTheme {
+/** Paper's Babel plugin does not map `MD3DarkTheme`, so importing it would bundle all of Paper. */
+function createTheme(palette: Palette, inversePalette: Palette): AppTheme {
+  const isDark = palette === darkPalette;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     colors: createPaperColors(palette, inversePalette),
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.medium, fontWeight: 'normal', letterSpacing: 0 },
     }),
     palette,
-    navigation: createNavigationTheme(palette, baseTheme.dark),
+    navigation: createNavigationTheme(palette, isDark),
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightPalette, darkPalette);
-export const darkTheme = createTheme(MD3DarkTheme, darkPalette, lightPalette);
+export const lightTheme = createTheme(lightPalette, darkPalette);
+export const darkTheme = createTheme(darkPalette, lightPalette);
