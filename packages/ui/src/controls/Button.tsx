@@ -44,7 +44,9 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const color = LABEL_COLORS[variant];
+  const isInactive = isDisabled || isDimmed;
+  const hasBackground = variant !== 'text' && variant !== 'destructiveText';
+  const color = isInactive ? 'textSecondary' : LABEL_COLORS[variant];
   const isLarge = size === 'large';
 
   return (
@@ -59,7 +61,7 @@ export function Button({
         styles[variant],
         isLarge && styles.large,
         pressed && styles.pressed,
-        (isDisabled || isDimmed) && styles.disabled,
+        isInactive && hasBackground && styles.inactive,
         style,
       ]}
     >
@@ -94,5 +96,5 @@ const useStyles = createStylesHook((palette) => ({
   destructiveText: {},
   large: { minHeight: 64, borderRadius: radii.card },
   pressed: { opacity: 0.75 },
-  disabled: { opacity: 0.5 },
+  inactive: { backgroundColor: palette.neutralTint, borderColor: palette.divider },
 }));
