@@ -4,7 +4,7 @@ import { getButton } from './fixtures';
 import { getManagerTranslator, MANAGER_URL } from './managerApp';
 
 export const LONG_PERSON_NAME =
-  'María de los Ángeles Guadalupe Fernández de Córdoba y Villavicencio Santisteban';
+  'María de los Ángeles Guadalupe Fernández de Córdoba y Villavicencio Santiesteban';
 
 export function getField(page, label) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true });

@@ -65,7 +65,6 @@ export const teamTexts = defineTranslations({
       question: 'Disable {{firstName}}?',
       consequence:
         "{{firstName}} is signed out and can't record cleanings. Scans still waiting on their phone count only if you enable them and they sign in again within 72 hours of the scan.",
-      success: 'Access turned off.',
     },
     enable: {
       heading: 'Access is turned off',
@@ -138,7 +137,6 @@ export const teamTexts = defineTranslations({
       question: '¿Desactivar a {{firstName}}?',
       consequence:
         'Se cierra la sesión de {{firstName}} y no podrá registrar limpiezas. Los escaneos pendientes en su teléfono solo cuentan si activas su acceso y vuelve a entrar dentro de las 72 horas siguientes al escaneo.',
-      success: 'Acceso desactivado.',
     },
     enable: {
       heading: 'Acceso desactivado',

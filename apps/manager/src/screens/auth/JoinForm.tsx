@@ -7,6 +7,7 @@ import {
   Logo,
   Row,
   Text,
+  useConfirmation,
   useFormSubmission,
   useLanguage,
   useSchemaForm,
@@ -34,11 +35,12 @@ interface JoinFormProps {
 
 /** For someone who is signed out, or signed in with the invite's email. */
 export function JoinForm({ inviteCode, invite, onClose }: JoinFormProps): ReactNode {
-  const { t } = useTranslation('manager');
+  const { t } = useTranslation(['manager', 'common']);
   const { email, organizationName } = invite;
   const navigation = useNavigation<AuthScreenProps<'Join'>['navigation']>();
   const language = useLanguage();
   const isSignedIn = Boolean(useAuthAccount());
+  const requestConfirmation = useConfirmation();
   const signUp = useSignUp();
   const acceptInvite = useCallable('acceptSupervisorInvite');
   const form = useSchemaForm(isSignedIn ? signedInSchema : signedOutSchema, () => ({
@@ -52,9 +54,22 @@ export function JoinForm({ inviteCode, invite, onClose }: JoinFormProps): ReactN
     onClose();
   });
 
+  const { isDirty } = form.formState;
+
+  // Closing unmounts the navigator, which useDiscardGuard cannot intercept.
+  async function confirmClose(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('common:discard.title'),
+      message: t('auth.join.discardMessage'),
+      confirmLabel: t('common:discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onClose();
+  }
+
   return (
     <JoinFrame
-      onClose={onClose}
+      onClose={isDirty ? confirmClose : onClose}
       footer={
         <SubmitButton
           label={t('auth.join.submit')}

@@ -89,3 +89,13 @@ test('closes when a signed-in user opens a used invite', async () => {
 
   await waitFor(() => expect(onClose).toHaveBeenCalled());
 });
+
+test('asks before closing with a typed name', async () => {
+  const { onClose } = renderJoin({});
+
+  await fillField('Your name', 'Sam');
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
+});

@@ -52,9 +52,11 @@ export function SettingsScreen({ navigation }: DrawerEntryProps<'Settings'>): Re
           <RowContent
             leading={<Avatar name={user.name} size="large" />}
             title={user.name}
-            subtitle={user.email}
             hasChevron
           >
+            <Text variant="caption" numberOfLines={1}>
+              {user.email}
+            </Text>
             <Text variant="caption">
               {organization ? `${roleName} · ${organization.name}` : roleName}
             </Text>

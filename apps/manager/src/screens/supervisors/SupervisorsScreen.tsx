@@ -6,6 +6,7 @@ import {
   RowGroup,
   ScrollContent,
   SectionTitle,
+  Text,
 } from '@tidystamp/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import UserCog from 'lucide-react-native/icons/user-cog';
@@ -64,12 +65,14 @@ export function SupervisorsScreen({ navigation }: StackScreenProps<'Supervisors'
                 key={id}
                 leading={<Avatar name={name} />}
                 title={name}
-                subtitle={email}
                 hasChevron
                 onPress={
                   requireOnline(() => navigation.navigate('SupervisorForm', { userId: id })).onPress
                 }
               >
+                <Text variant="caption" numberOfLines={1}>
+                  {email}
+                </Text>
                 <SiteNames siteIds={siteIds} sites={sites} />
               </ListRow>
             ))}

@@ -1,5 +1,4 @@
 import { getFirstName, type Member } from '@tidystamp/domain';
-import { useToast } from '@tidystamp/ui';
 import Unlink from 'lucide-react-native/icons/unlink';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
@@ -17,16 +16,12 @@ interface EndAccessRowProps {
 
 export function EndAccessRow({ action, member, onConfirm }: EndAccessRowProps): ReactNode {
   const { t } = useTranslation('manager');
-  const showToast = useToast();
   const firstName = getFirstName(member.name);
   const { label, ...actionProps } = useDestructiveAction({
     label: t(`team.${action}.title`),
     title: t(`team.${action}.question`, { firstName }),
     message: t(`team.${action}.consequence`, { firstName }),
-    onConfirm: async () => {
-      await onConfirm();
-      showToast(t(`team.${action}.success`));
-    },
+    onConfirm,
   });
 
   return (

@@ -1,5 +1,5 @@
 import { getFirstName, LIMITS, type Member } from '@tidystamp/domain';
-import { ActionSheet, RowGroup, useConfirmation, useDisclosure } from '@tidystamp/ui';
+import { ActionSheet, RowGroup, useConfirmation, useDisclosure, useToast } from '@tidystamp/ui';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Send from 'lucide-react-native/icons/send';
@@ -22,6 +22,7 @@ export function MemberAccess({ member, onAddEmail }: MemberAccessProps): ReactNo
   const { t } = useTranslation('manager');
   const requireOnline = useOnlineAction();
   const requestConfirmation = useConfirmation();
+  const showToast = useToast();
   const resendSheet = useDisclosure();
   const sendInvite = useSendMemberInvite(member);
   const revokeMemberAccess = useCallable('revokeMemberAccess');
@@ -37,6 +38,12 @@ export function MemberAccess({ member, onAddEmail }: MemberAccessProps): ReactNo
       confirmLabel: t('team.link.addEmail'),
     });
     if (isConfirmed) onAddEmail();
+  }
+
+  async function revokeAccess(): Promise<void> {
+    await revokeMemberAccess.mutateAsync({ memberId });
+    sendInvite.reset();
+    showToast(t('team.revoke.success'));
   }
 
   const shareAction = {
@@ -68,15 +75,7 @@ export function MemberAccess({ member, onAddEmail }: MemberAccessProps): ReactNo
             {...requireOnline(resendSheet.onOpen)}
           />
         )}
-        {hasLink && (
-          <EndAccessRow
-            action="revoke"
-            member={member}
-            onConfirm={() =>
-              revokeMemberAccess.mutateAsync({ memberId }, { onSuccess: sendInvite.reset })
-            }
-          />
-        )}
+        {hasLink && <EndAccessRow action="revoke" member={member} onConfirm={revokeAccess} />}
         <EndAccessRow
           action="disable"
           member={member}

@@ -26,7 +26,7 @@ export function MemberSummary({ member, caption, avatarSize }: MemberSummaryProp
     <Row gap="md">
       <Avatar name={name} size={avatarSize} />
       <Column grow>
-        <Row wrap justify="space-between" style={{ columnGap: spacing.sm }}>
+        <Row wrap justify="space-between" style={{ columnGap: spacing.sm, rowGap: 2 }}>
           <Text variant="strong">{name}</Text>
           <StatusBadge {...STATUS_BADGES[status]} label={t(`team.statuses.${status}`)} />
         </Row>
