@@ -72,6 +72,14 @@ describe.each([
     });
   });
 
+  test("raises the size limit of Android's AsyncStorage", () => {
+    expect(config._internal.modResults.android.gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '50',
+    });
+  });
+
   test('has only the iOS usage texts that the app needs', () => {
     expect(Object.keys(usageTexts).sort()).toEqual(usageKeys);
   });

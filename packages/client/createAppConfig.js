@@ -1,4 +1,4 @@
-const { withAndroidManifest } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
 const SETTING_NAMES = [
   'FIREBASE_API_KEY',
@@ -35,6 +35,12 @@ function withOptionalHardware(config) {
     return manifestConfig;
   });
 }
+
+/** The default of 6 MB holds about 6,000 scans beside the cache, and then refuses every new one. */
+const withStorageLimit = AndroidConfig.BuildProperties.createBuildGradlePropsConfigPlugin(
+  [{ propName: 'AsyncStorage_db_size_in_MB', propValueGetter: () => '50' }],
+  'withStorageLimit',
+);
 
 function createSentryPlugin() {
   return [
@@ -96,6 +102,7 @@ function createAppConfig({
         },
       ],
       withOptionalHardware,
+      withStorageLimit,
       // This plugin makes a release build upload its source maps, and fail without credentials.
       ...(process.env.SENTRY_PROJECT ? [createSentryPlugin()] : []),
       ...plugins,
