@@ -69,7 +69,7 @@ export async function startBackend({
     signal,
   });
   let stopped = emulators.exited;
-  async function stop(): Promise<void> {
+  async function stopBackend(): Promise<void> {
     emulators.stop();
     await stopped;
   }
@@ -78,8 +78,8 @@ export async function startBackend({
     stopped = stopped.finally(await startMailServer());
     if (emulatorNames.includes('auth')) await enableEmailPrivacy();
   } catch (error) {
-    await stop();
+    await stopBackend();
     throw error;
   }
-  return { host, stopped, stop };
+  return { host, stopped, stop: stopBackend };
 }

@@ -48,11 +48,11 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
       detached: true,
     },
   );
-  function stop(): void {
+  function stopEmulators(): void {
     if (!cliProcess.killed) cliProcess.kill('SIGINT');
   }
-  options.signal?.addEventListener('abort', stop);
-  process.once('exit', stop);
+  options.signal?.addEventListener('abort', stopEmulators);
+  process.once('exit', stopEmulators);
 
   const logStream = createWriteStream(EMULATOR_LOG_PATH);
   cliProcess.stdout.pipe(logStream, { end: false });
@@ -67,12 +67,12 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
     exited.then(() => resolve(false), reject);
   });
   if (!isReady) {
-    stop();
+    stopEmulators();
     await exited;
     throw new Error(`The emulators failed to start:\n${await readFile(EMULATOR_LOG_PATH, 'utf8')}`);
   }
 
   // The database starts empty, so no issue refers to an earlier run's photos.
   await rm(MEDIA_DIRECTORY, { recursive: true, force: true });
-  return { exited, stop };
+  return { exited, stop: stopEmulators };
 }
