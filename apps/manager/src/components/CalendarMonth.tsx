@@ -1,7 +1,6 @@
 import {
   addLocalDays,
   convertFromDeviceDate,
-  convertToDeviceDate,
   formatLocalDate,
   formatWeekday,
   getDayOfWeek,
