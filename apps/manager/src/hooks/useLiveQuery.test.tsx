@@ -1,4 +1,9 @@
-import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { useLiveQuery } from './useLiveQuery';
 
@@ -10,17 +15,20 @@ function advanceTime(durationMs = 0) {
 
 function createFixture() {
   const client = new QueryClient();
+  // As in the app, the client keeps following the connection after an observer unmounts.
+  client.mount();
   const listeners = [];
-  const subscription = (onData, onError) => {
+  const startListener = (onData, onError) => {
     const listener = { onData, onError, stopListener: jest.fn() };
     listeners.push(listener);
     return listener.stopListener;
   };
   return {
+    client,
     listeners,
     renderObserver: () =>
       renderHook(
-        () => useLiveQuery({ queryKey: ['sites'], createSubscription: () => subscription }).data,
+        () => useLiveQuery({ queryKey: ['sites'], createSubscription: () => startListener }).data,
         { wrapper: (props) => <QueryClientProvider client={client} {...props} /> },
       ),
     emitData: async (data) => {
@@ -115,4 +123,16 @@ test('replaces the listener when the app returns to the foreground', async () =>
   await advanceTime();
 
   expect(listeners.map((listener) => listener.stopListener.mock.calls.length)).toEqual([1, 0]);
+});
+
+test('starts no listener on reconnecting for an observer that unmounted offline', async () => {
+  const { client, renderObserver, listeners } = createFixture();
+  client.setQueryData(['sites'], 'restored');
+  onlineManager.setOnline(false);
+  renderObserver().unmount();
+
+  onlineManager.setOnline(true);
+  await advanceTime();
+
+  expect(listeners).toEqual([]);
 });

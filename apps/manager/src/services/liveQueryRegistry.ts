@@ -12,6 +12,8 @@ function getListeners(client: QueryClient): Map<string, () => void> {
     client.getQueryCache().subscribe(({ type, query }) => {
       const isUnobserved = type === 'observerRemoved' && query.getObserversCount() === 0;
       if (isUnobserved || type === 'removed') stopListener(client, query.queryHash);
+      // React Query would resume the fetch on reconnecting, and nothing would stop its listener.
+      if (isUnobserved && query.state.fetchStatus === 'paused') void query.cancel({ revert: true });
     });
   }
   return listeners;
