@@ -7,6 +7,7 @@ interface ActionRowProps {
   icon: LucideIcon;
   tone?: Tone;
   title: string;
+  isTitleSingleLine?: boolean;
   subtitle?: string;
   /** Lines under the subtitle. */
   children?: ReactNode;

@@ -9,6 +9,8 @@ import { Column, Row } from './Flex';
 
 interface RowContentProps {
   title: string;
+  /** Truncates a title that has no spaces to wrap at, such as an email. */
+  isTitleSingleLine?: boolean;
   subtitle?: string;
   /** Lines under the subtitle. */
   children?: ReactNode;
@@ -20,6 +22,7 @@ interface RowContentProps {
 /** The layout of a row without its padding, for use inside a `Card`. */
 export function RowContent({
   title,
+  isTitleSingleLine = false,
   subtitle,
   children,
   leading,
@@ -30,7 +33,9 @@ export function RowContent({
     <Row gap="md">
       {leading}
       <Column grow>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" numberOfLines={isTitleSingleLine ? 1 : undefined}>
+          {title}
+        </Text>
         {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
         {children}
       </Column>

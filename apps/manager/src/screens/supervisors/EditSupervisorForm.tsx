@@ -4,6 +4,7 @@ import {
   Button,
   Card,
   RowContent,
+  Text,
   useDiscardGuard,
   useFormSubmission,
   useSchemaForm,
@@ -58,7 +59,11 @@ export function EditSupervisorForm({
       submission={submission}
     >
       <Card>
-        <RowContent leading={<Avatar name={name} size="large" />} title={name} subtitle={email} />
+        <RowContent leading={<Avatar name={name} size="large" />} title={name}>
+          <Text variant="caption" numberOfLines={1}>
+            {email}
+          </Text>
+        </RowContent>
       </Card>
       <SitesField
         control={form.control}

@@ -53,6 +53,7 @@ export function PendingInviteRow({ invite, sites }: PendingInviteRowProps): Reac
         icon={isExpired ? Clock : Mail}
         tone={isExpired ? 'due' : 'primary'}
         title={email}
+        isTitleSingleLine
         isLoading={inviteSupervisor.isPending || cancelInvite.isPending}
         onPress={sheet.onOpen}
       >

@@ -29,6 +29,12 @@ test('marks an expired invite', async () => {
   expect(await screen.findByText('Expired Jan 23')).toBeOnTheScreen();
 });
 
+test("keeps an invite's email on one line", async () => {
+  renderWithInvite();
+
+  expect(await screen.findByText('kim@example.com')).toHaveProp('numberOfLines', 1);
+});
+
 test('omits the invite of a supervisor who has joined', async () => {
   renderWithInvite(sam.email);
 
