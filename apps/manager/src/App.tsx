@@ -19,22 +19,28 @@ import { SignedOutNavigator } from './navigation/SignedOutNavigator';
 startDeviceStateTracking();
 const i18n = createI18n('manager', managerAreas, getDeviceLanguage());
 
-function SessionRoot(): ReactNode {
-  useAuthSubscription();
-  const authAccount = useAuthAccount();
-  const authUid = authAccount && authAccount.uid;
+/** The opened invite outlives a change of account, which remounts the navigators. */
+function RootNavigator({ authUid }: { authUid: string | null }): ReactNode {
   const { openedInvite, dismissInvite } = useOpenedInvite();
-  usePushTokenRelease(authUid);
-  useSharedFileCleanup(authUid);
 
   function renderNavigator(): ReactNode {
     if (openedInvite) return <JoinNavigator openedInvite={openedInvite} onClose={dismissInvite} />;
     return authUid ? <SignedInRoot authUid={authUid} /> : <SignedOutNavigator />;
   }
 
+  return <AccountQueryProvider accountId={authUid}>{renderNavigator()}</AccountQueryProvider>;
+}
+
+function SessionRoot(): ReactNode {
+  useAuthSubscription();
+  const authAccount = useAuthAccount();
+  const authUid = authAccount && authAccount.uid;
+  usePushTokenRelease(authUid);
+  useSharedFileCleanup(authUid);
+
   return (
     <AppShell i18n={i18n} isReady={authUid !== undefined} onError={reportError}>
-      <AccountQueryProvider accountId={authUid ?? null}>{renderNavigator()}</AccountQueryProvider>
+      <RootNavigator authUid={authUid ?? null} />
     </AppShell>
   );
 }

@@ -1,4 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { createUiWrapper } from '@tidystamp/ui/testSupport/renderWithUi';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useOpenedInvite } from './useOpenedInvite';
 
@@ -12,14 +13,14 @@ const inviteUrl = `tidystamp-manager://join?supervisor=${inviteCode}`;
 
 async function launchWithUrl(url) {
   getInitialURL.mockResolvedValue(url);
-  const { result } = renderHook(useOpenedInvite);
+  const { result } = renderHook(useOpenedInvite, { wrapper: createUiWrapper() });
   await act(getInitialURL);
   return result;
 }
 
 function emitUrl(url) {
   const [, listener] = addEventListener.mock.lastCall;
-  act(() => listener({ url }));
+  act(() => void listener({ url }));
 }
 
 test('reads the invite from the link that launched the app', async () => {

@@ -1,7 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { parseInviteLink, type CallableResponse, type ParsedInvite } from '@tidystamp/domain';
+import { hasEditedForm, useDiscardConfirmation } from '@tidystamp/ui';
 import { addEventListener, getInitialURL } from 'expo-linking';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useDependencies } from './useDependencies';
 
 export type OpenedInvite = Exclude<ParsedInvite, { status: 'absent' }>;
@@ -12,16 +13,22 @@ interface OpenedInviteState {
   dismissInvite: () => void;
 }
 
-/** The supervisor invite in the link that launched the app, or that reached it while running. */
+/**
+ * The supervisor invite in the link that launched the app, or that reached it while running. Join
+ * replaces every screen, so the user first decides about an edited form.
+ */
 export function useOpenedInvite(): OpenedInviteState {
   const [openedInvite, setOpenedInvite] = useState<OpenedInvite | null>(null);
+  const confirmDiscard = useDiscardConfirmation();
+
+  const handleUrl = useEffectEvent(async (url: string | null) => {
+    const invite = parseInviteLink(url ?? '', 'supervisor');
+    if (invite.status === 'absent') return;
+    if (!hasEditedForm() || (await confirmDiscard())) setOpenedInvite(invite);
+  });
 
   useEffect(() => {
-    function handleUrl(url: string | null): void {
-      const invite = parseInviteLink(url ?? '', 'supervisor');
-      if (invite.status !== 'absent') setOpenedInvite(invite);
-    }
-    void getInitialURL().then(handleUrl);
+    void getInitialURL().then((url) => handleUrl(url));
     const subscription = addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
   }, []);
