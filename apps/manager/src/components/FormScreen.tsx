@@ -1,7 +1,8 @@
-import { Button, FailureNotice, ScrollContent, spacing, type FormSubmission } from '@tidystamp/ui';
+import { ScrollContent, spacing, type FormSubmission } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { useOnlineAction } from '../hooks/useConnection';
 import { ManagerScreen } from './ManagerScreen';
+import { SubmitButton } from './SubmitButton';
 
 interface FormScreenProps {
   title: string;
@@ -23,14 +24,11 @@ export function FormScreen({
       title={title}
       navigationButton="close"
       footer={
-        <>
-          <FailureNotice error={submission.error} />
-          <Button
-            label={submitLabel}
-            isLoading={submission.isSubmitting}
-            {...requireOnline(submission.submitForm)}
-          />
-        </>
+        <SubmitButton
+          label={submitLabel}
+          submission={submission}
+          {...requireOnline(submission.submitForm)}
+        />
       }
     >
       <ScrollContent style={{ gap: spacing.lg }}>{children}</ScrollContent>

@@ -1,6 +1,6 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { reauthenticate } from '../services/authentication';
+import { reauthenticateUser } from '../services/authentication';
 import { useDependencies } from './useDependencies';
 
 const mutationKey = ['deleteAccount'];
@@ -11,7 +11,7 @@ export function useDeleteAccount(): (password: string) => Promise<void> {
   return useMutation({
     mutationKey,
     mutationFn: async (password: string) => {
-      await reauthenticate(auth, password);
+      await reauthenticateUser(auth, password);
       await callFunction('deleteAccount', {});
       await auth.signOut();
     },

@@ -11,16 +11,16 @@ function buildSupervisor(siteIds, orgId = 'brightside') {
 /** Fills a cache for a supervisor of two sites, then mounts the hook again for `nextUser`. */
 async function remountWithUser(nextUser) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  const wrapper = ({ children }) => (
+  const Wrapper = ({ children }) => (
     <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
   );
   renderHook(useCacheScope, {
-    wrapper,
+    wrapper: Wrapper,
     initialProps: buildSupervisor(['gym', 'harbor']),
   }).unmount();
   queryClient.setQueryData(SITES_KEY, ['Gym North', 'Harbor Offices']);
 
-  const { result } = renderHook(useCacheScope, { wrapper, initialProps: nextUser });
+  const { result } = renderHook(useCacheScope, { wrapper: Wrapper, initialProps: nextUser });
   await waitFor(() => expect(result.current.isCacheOutOfScope).toBe(false));
   return queryClient;
 }

@@ -8,11 +8,11 @@ test.each([
   ['deletes the files when nobody is signed in', null, 1],
 ])('%s', (_name, authUid, expectedCallCount) => {
   const documents = { deleteSharedFiles: jest.fn() };
-  const wrapper = ({ children }) => (
+  const Wrapper = ({ children }) => (
     <DependenciesContext value={{ deviceAdapters: { documents } }}>{children}</DependenciesContext>
   );
 
-  renderHook(() => useSharedFileCleanup(authUid), { wrapper });
+  renderHook(() => useSharedFileCleanup(authUid), { wrapper: Wrapper });
 
   expect(documents.deleteSharedFiles).toHaveBeenCalledTimes(expectedCallCount);
 });

@@ -1,5 +1,4 @@
 import {
-  useMutation,
   useQuery,
   useQueryClient,
   type UseMutationResult,
@@ -15,6 +14,7 @@ import {
 import { subscribeToRecords } from '../services/scopedQueries';
 import { mapSubscription } from '../services/subscription';
 import { useAccount } from './useAccount';
+import { useCallable } from './useCallable';
 import { useDependencies } from './useDependencies';
 import { useLiveQuery } from './useLiveQuery';
 
@@ -48,10 +48,9 @@ type InviteCallableName = 'inviteSupervisor' | 'cancelSupervisorInvite' | 'remov
 export function useInviteMutation<Name extends InviteCallableName>(
   name: Name,
 ): UseMutationResult<CallableResponse<Name>, Error, CallableRequest<Name>> {
-  const { callFunction } = useDependencies().firebaseClient;
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (request) => callFunction(name, request),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: INVITES_QUERY_KEY }),
-  });
+  return useCallable(
+    name,
+    () => void queryClient.invalidateQueries({ queryKey: INVITES_QUERY_KEY }),
+  );
 }

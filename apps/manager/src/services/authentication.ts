@@ -84,7 +84,7 @@ export async function requestPasswordReset(
   }
 }
 
-export async function reauthenticate(auth: Auth, password: string): Promise<void> {
+export async function reauthenticateUser(auth: Auth, password: string): Promise<void> {
   const authUser = await getAuthUser(auth);
   const credential = EmailAuthProvider.credential(authUser.email ?? '', password);
   await reauthenticateWithCredential(authUser, credential);
@@ -95,7 +95,7 @@ export async function changePassword(
   currentPassword: string,
   newPassword: string,
 ): Promise<void> {
-  await reauthenticate(auth, currentPassword);
+  await reauthenticateUser(auth, currentPassword);
   await updatePassword(await getAuthUser(auth), newPassword);
 }
 

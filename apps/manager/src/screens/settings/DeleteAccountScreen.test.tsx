@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { reauthenticate } from '../../services/authentication';
+import { reauthenticateUser } from '../../services/authentication';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { fillField, pressButton } from '../../testSupport/userActions';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
@@ -39,7 +39,7 @@ test('accepts the name as a phone keyboard types it', async () => {
 });
 
 test('deletes nothing when the password is wrong', async () => {
-  reauthenticate.mockRejectedValueOnce({ code: 'auth/invalid-credential' });
+  reauthenticateUser.mockRejectedValueOnce({ code: 'auth/invalid-credential' });
   const { callFunction } = renderDeletion();
 
   await submitDeletion("María's Cleaning");

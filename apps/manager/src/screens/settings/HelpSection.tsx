@@ -12,7 +12,7 @@ import { useFailureToast } from '../../hooks/useFailureToast';
 export function HelpSection(): ReactNode {
   const { t } = useTranslation('manager');
   const { supportUrl = '', privacyUrl = '' } = useDependencies().buildInfo;
-  const showFailure = useFailureToast();
+  const showFailureToast = useFailureToast();
   const links = [
     { url: supportUrl, icon: LifeBuoy, title: t('settings.support') },
     { url: privacyUrl, icon: ShieldCheck, title: t('settings.privacy') },
@@ -28,7 +28,7 @@ export function HelpSection(): ReactNode {
             key={title}
             icon={icon}
             title={title}
-            onPress={() => Linking.openURL(url).catch(showFailure)}
+            onPress={() => Linking.openURL(url).catch(showFailureToast)}
           />
         ))}
       </RowGroup>

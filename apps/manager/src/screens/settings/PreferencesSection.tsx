@@ -28,7 +28,7 @@ export function PreferencesSection(): ReactNode {
   const { t } = useTranslation('manager');
   const { user } = useAccount();
   const requireOnline = useOnlineAction();
-  const showFailure = useFailureToast();
+  const showFailureToast = useFailureToast();
   const updateProfile = useUpdateProfile();
   const languageSheet = useDisclosure();
   const { permission, enableNotifications } = useNotificationPermission();
@@ -37,7 +37,7 @@ export function PreferencesSection(): ReactNode {
 
   // The user's listener emits the pending write, so the change shows before the server answers.
   function saveChanges(changes: ProfileChanges): void {
-    requireOnline(() => updateProfile.mutate(changes, { onError: showFailure })).onPress();
+    requireOnline(() => updateProfile.mutate(changes, { onError: showFailureToast })).onPress();
   }
 
   return (
@@ -64,7 +64,7 @@ export function PreferencesSection(): ReactNode {
             tone="due"
             title={t('settings.permission.title')}
             subtitle={t(`settings.permission.${permission}`)}
-            onPress={() => enableNotifications().catch(showFailure)}
+            onPress={() => enableNotifications().catch(showFailureToast)}
           />
         )}
       </RowGroup>

@@ -25,7 +25,7 @@ export function PendingInviteRow({ invite, sites }: PendingInviteRowProps): Reac
   const { isExpired, date } = useExpiry(new Date(invite.expiresAt));
   const requireOnline = useOnlineAction();
   const showToast = useToast();
-  const showFailure = useFailureToast();
+  const showFailureToast = useFailureToast();
   const sheet = useDisclosure();
   const inviteSupervisor = useInviteMutation('inviteSupervisor');
   const cancelInvite = useInviteMutation('cancelSupervisorInvite');
@@ -35,7 +35,7 @@ export function PendingInviteRow({ invite, sites }: PendingInviteRowProps): Reac
       { email, siteIds },
       {
         onSuccess: () => showToast(t('supervisors.invite.success', { email })),
-        onError: showFailure,
+        onError: showFailureToast,
       },
     );
   }
