@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { buildTagUri, getFailureReason, type Zone } from '@tidystamp/domain';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
@@ -46,7 +47,7 @@ interface TagWrite {
   retryRecord: () => void;
 }
 
-/** Waits for a tag while mounted, writes the zone's URI to it and records that on the server. */
+/** Waits for a tag while in view, writes the zone's URI to it and records that on the server. */
 export function useTagWrite({ id: zoneId, tagToken, tokenVersion }: Zone): TagWrite {
   const { t } = useTranslation('manager');
   const { nfcWriter } = useDependencies().deviceAdapters;
@@ -57,7 +58,7 @@ export function useTagWrite({ id: zoneId, tagToken, tokenVersion }: Zone): TagWr
     error,
   } = useCallable('recordNfcWrite');
   const [status, setStatus] = useState<NfcWriteStatus>('waiting');
-  const isWaiting = status === 'waiting';
+  const isWaiting = useIsFocused() && status === 'waiting';
 
   useEffect(() => {
     if (!isWaiting) return undefined;

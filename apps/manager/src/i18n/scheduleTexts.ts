@@ -36,6 +36,8 @@ export const scheduleTexts = defineTranslations({
     deleteMessage:
       'Its upcoming cleanings will no longer be expected. Past cleanings, done or missed, stay in your reports.',
     deletedToast: 'Schedule deleted',
+    deletedTitle: 'This schedule was deleted',
+    deletedMessage: 'Its past cleanings stay in your reports.',
     form: {
       newTitle: 'New schedule',
       save: 'Save schedule',
@@ -116,6 +118,8 @@ export const scheduleTexts = defineTranslations({
     deleteMessage:
       'Ya no se esperarán sus próximas limpiezas. Las anteriores, hechas o no, se quedan en tus informes.',
     deletedToast: 'Horario eliminado',
+    deletedTitle: 'Este horario se eliminó',
+    deletedMessage: 'Sus limpiezas anteriores se quedan en tus informes.',
     form: {
       newTitle: 'Nuevo horario',
       save: 'Guardar horario',

@@ -105,7 +105,7 @@ export function MinutesField({ form, name, label, ...choices }: MinutesFieldProp
   const { field, fieldState } = useController({ control: form.control, name });
   const sheet = useDisclosure();
   return (
-    <Column grow>
+    <Column grow style={styles.field}>
       <PickerButton
         label={label}
         valueText={choices.formatMinutes(field.value)}
@@ -130,6 +130,7 @@ export function MinutesField({ form, name, label, ...choices }: MinutesFieldProp
 }
 
 const styles = StyleSheet.create({
+  field: { minWidth: 156 },
   section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   presets: { columnGap: spacing.sm },
 });

@@ -82,7 +82,7 @@ export function ScheduleCard({ schedule, siteZones }: ScheduleCardProps): ReactN
               onPress={menu.onOpen}
             />
           )}
-          <ActionSheet {...menu} title={sentence} actions={menuActions} />
+          <ActionSheet {...menu} title={t('schedules.options')} actions={menuActions} />
         </View>
       )}
     </View>

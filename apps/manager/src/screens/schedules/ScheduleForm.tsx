@@ -106,7 +106,7 @@ export function ScheduleForm(props: ScheduleFormProps): ReactNode {
       />
       <DaysField control={control} />
       <WindowFields control={control} />
-      <Row gap="md" align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         <MinutesField
           form={form}
           name="intervalMin"

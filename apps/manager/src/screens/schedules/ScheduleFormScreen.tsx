@@ -1,3 +1,5 @@
+import { EmptyState, ScrollContent } from '@tidystamp/ui';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ManagerScreen } from '../../components/ManagerScreen';
@@ -19,9 +21,23 @@ export function ScheduleFormScreen({ route }: StackScreenProps<'ScheduleForm'>):
   const schedule = schedulesQuery.data?.find(({ id }) => id === scheduleId);
   const title = t(scheduleId ? 'schedules.edit' : 'schedules.form.newTitle');
 
-  if (!site || site.archived || !zones || (scheduleId && !schedule)) {
+  if (!site || site.archived || !zones || (scheduleId && !schedulesQuery.data)) {
     const queries = [siteQuery, zonesQuery, schedulesQuery];
     return <UnavailableScreen title={title} navigationButton="close" queries={queries} />;
+  }
+  if (scheduleId && !schedule) {
+    return (
+      <ManagerScreen title={title} navigationButton="close">
+        <ScrollContent>
+          <EmptyState
+            icon={CalendarOff}
+            tone="neutral"
+            title={t('schedules.deletedTitle')}
+            message={t('schedules.deletedMessage')}
+          />
+        </ScrollContent>
+      </ManagerScreen>
+    );
   }
   if (zones.length === 0) {
     return (

@@ -51,10 +51,7 @@ interface TimePickerProps {
   onConfirm: (time: LocalTime) => void;
 }
 
-/**
- * Not the clock of react-native-paper-dates: its dialog needs 328 points, a screen reader cannot
- * operate its dial, and it reads a typed "12 AM" as noon.
- */
+/** Grids of hours and minutes: unlike a clock dial, they fit 320 points and suit a screen reader. */
 export function TimePicker({ initialTime, onConfirm }: TimePickerProps): ReactNode {
   const { t } = useTranslation(['manager', 'common']);
   const language = useLanguage();

@@ -1,0 +1,76 @@
+import { FUNCTIONS_REGION, getInstant, getLocalDate } from '@tidystamp/domain';
+import { markOverdueSlots } from '@tidystamp/functions/slots/markOverdueSlots';
+import { createManager, createSchedule, createSite, createZone } from '../../../dev/data/builders';
+import { backend } from '../../../dev/data/directCalls';
+import { findTimeZoneAtHour } from '../../../dev/data/findTimeZone';
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../../dev/environment';
+import { getButton } from './fixtures';
+
+export const LONG_ZONE_NAME =
+  'Second floor accessible family restroom and changing area beside the east stairs';
+
+/** A manager with the site "Gym North", where the current hour is `localHour`. */
+export async function createGym({ localHour = 14, zoneNames = ['Lobby'], language } = {}) {
+  const manager = await createManager({ language });
+  const site = await createSite(manager, { timeZone: findTimeZoneAtHour(localHour) });
+  const zones = [];
+  for (const name of zoneNames) zones.push(await createZone(manager, site, { name }));
+  return { manager, site, zones };
+}
+
+export function getInstantToday({ timeZone }, localTime) {
+  return getInstant(getLocalDate(new Date(), timeZone), localTime, timeZone);
+}
+
+/** Adds a schedule as of the site's midnight and marks its overdue cleanings missed. */
+export async function raiseAlerts({ manager, site, zones }, timing = {}) {
+  const overrides = { windowStart: '08:00', windowEnd: '10:00', ...timing };
+  await createSchedule(manager, zones, overrides, getInstantToday(site, '00:00'));
+  await markOverdueSlots({ ...backend, now: new Date() });
+}
+
+/** Runs the slot job in the Functions emulator, and returns its pushes about `site`. */
+export async function runSlotJobAt(site, localTime) {
+  const url = `http://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/runSlotJobAt`;
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ data: { now: getInstantToday(site, localTime) } }),
+  });
+  const { result } = await response.json();
+  return result.pushMessages.filter(({ data }) => data.siteId === site.id);
+}
+
+export async function getPushTokens({ userId }) {
+  return (await backend.database.users.doc(userId).get()).data().pushTokens;
+}
+
+export function grantNotifications(page) {
+  return page.addInitScript(() =>
+    localStorage.setItem('standIn:notificationPermission', 'granted'),
+  );
+}
+
+export function getStandIn(page, title) {
+  return page.getByRole('complementary', { name: title });
+}
+
+export function answerStandIn(page, title, choice) {
+  return getButton(getStandIn(page, title), choice).click();
+}
+
+export async function tapPush(page, pushMessage) {
+  await page.evaluate(
+    (detail) => window.dispatchEvent(new CustomEvent('standIn:push', { detail })),
+    pushMessage,
+  );
+  await answerStandIn(page, 'Push notification', 'Open');
+}
+
+export async function launchFromPush(page, pushData) {
+  await page.evaluate(
+    (data) => localStorage.setItem('standIn:tappedPush', JSON.stringify(data)),
+    pushData,
+  );
+  await page.reload();
+}
