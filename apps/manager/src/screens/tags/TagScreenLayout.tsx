@@ -7,11 +7,12 @@ import {
   ScrollContent,
   spacing,
   Text,
+  useAnnouncement,
   ZONE_TYPE_ICONS,
 } from '@tidystamp/ui';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ManagerScreen } from '../../components/ManagerScreen';
 
 interface TagScreenLayoutProps {
@@ -35,9 +36,7 @@ export function TagScreenLayout({
 }: TagScreenLayoutProps): ReactNode {
   const { t } = useTranslation('manager');
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <ManagerScreen title={t('tags.title')} navigationButton="close" footer={children}>
