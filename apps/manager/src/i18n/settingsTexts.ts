@@ -45,6 +45,8 @@ export const settingsTexts = defineTranslations({
       },
       accountOnly: "This erases the account of {{email}}. It can't be undone.",
       exportFirst: 'Export my records first',
+      exportHint:
+        'The export has the scans of the last {{dayCount}} days. For earlier ones, choose other dates in Reports.',
       nameHint: 'Type "{{organizationName}}" to confirm.',
       nameMismatch: "Type the organization's name as it appears above.",
       submit: 'Delete forever',
@@ -99,6 +101,8 @@ export const settingsTexts = defineTranslations({
       },
       accountOnly: 'Se borrará la cuenta de {{email}}. No se puede deshacer.',
       exportFirst: 'Exportar mis datos',
+      exportHint:
+        'La exportación incluye los escaneos de los últimos {{dayCount}} días. Para los anteriores, elige otras fechas en Informes.',
       nameHint: 'Escribe "{{organizationName}}" para confirmar.',
       nameMismatch: 'Escribe el nombre de la organización como aparece arriba.',
       submit: 'Eliminar para siempre',

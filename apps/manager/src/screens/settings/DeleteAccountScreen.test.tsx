@@ -59,6 +59,12 @@ test('offers the owner the full export', async () => {
   });
 });
 
+test('states which dates the export covers', async () => {
+  renderDeletion();
+
+  expect(await screen.findByText(/scans of the last 366 days/)).toBeOnTheScreen();
+});
+
 test('asks a supervisor for the password only', async () => {
   renderDeletion({ id: 'sam', role: 'supervisor' });
 

@@ -1,3 +1,4 @@
+import { LIMITS } from '@tidystamp/domain';
 import { Button, Card, IconTile, RowContent, ScrollContent, spacing, Text } from '@tidystamp/ui';
 import Download from 'lucide-react-native/icons/download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -34,14 +35,19 @@ export function DeleteAccountScreen({ navigation }: StackScreenProps<'DeleteAcco
             {t(`settings.deletion.${accountType}.consequence`, { organizationName })}
           </Text>
           {isOwner && (
-            <Button
-              variant="secondary"
-              icon={Download}
-              label={t('settings.deletion.exportFirst')}
-              onPress={() =>
-                navigation.popTo('Main', { screen: 'Reports', params: { isFullExport: true } })
-              }
-            />
+            <>
+              <Button
+                variant="secondary"
+                icon={Download}
+                label={t('settings.deletion.exportFirst')}
+                onPress={() =>
+                  navigation.popTo('Main', { screen: 'Reports', params: { isFullExport: true } })
+                }
+              />
+              <Text variant="caption">
+                {t('settings.deletion.exportHint', { dayCount: LIMITS.reportDays })}
+              </Text>
+            </>
           )}
         </Card>
         <DeleteAccountForm organizationName={isOwner ? organizationName : undefined} />
