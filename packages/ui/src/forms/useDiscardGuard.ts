@@ -27,6 +27,8 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
 interface DiscardGuard {
   /** Call it after a successful save, before navigating away. */
   disableGuard: () => void;
+  /** Goes back without a question, unless the user has already left the form. */
+  closeForm: () => void;
 }
 
 /** Asks before the screen is left with edits: by its button, Android back or an iOS swipe. */
@@ -51,9 +53,14 @@ export function useDiscardGuard(hasUnsavedEdits: boolean, onDiscard?: () => void
     navigation.dispatch(data.action);
   });
 
-  return {
-    disableGuard: () => {
-      isDisabled.current = true;
-    },
-  };
+  function disableGuard(): void {
+    isDisabled.current = true;
+  }
+
+  function closeForm(): void {
+    disableGuard();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return { disableGuard, closeForm };
 }

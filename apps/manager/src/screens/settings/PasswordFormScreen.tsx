@@ -12,16 +12,15 @@ import { object } from 'yup';
 import { NewPasswordField } from '../../components/accountFields';
 import { FormScreen } from '../../components/FormScreen';
 import { useChangePassword } from '../../hooks/usePassword';
-import type { StackScreenProps } from '../../navigation/routeParams';
 
 const passwordSchema = object({ currentPassword: exactStringField, newPassword: newPasswordField });
 
-export function PasswordFormScreen({ navigation }: StackScreenProps<'PasswordForm'>): ReactNode {
+export function PasswordFormScreen(): ReactNode {
   const { t } = useTranslation('manager');
   const showToast = useToast();
   const changePassword = useChangePassword();
   const form = useSchemaForm(passwordSchema, () => ({ currentPassword: '', newPassword: '' }));
-  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { closeForm } = useDiscardGuard(form.formState.isDirty);
   const submission = useFormSubmission(form, async ({ currentPassword, newPassword }) => {
     try {
       await changePassword(currentPassword, newPassword);
@@ -31,8 +30,7 @@ export function PasswordFormScreen({ navigation }: StackScreenProps<'PasswordFor
       return;
     }
     showToast(t('settings.password.success'));
-    disableGuard();
-    navigation.goBack();
+    closeForm();
   });
 
   return (

@@ -9,16 +9,10 @@ import { FormScreen } from '../../components/FormScreen';
 import { useAccount } from '../../hooks/useAccount';
 import { useRenameOrganization, useUpdateProfile } from '../../hooks/useProfile';
 import { useOrganization } from '../../hooks/useRecords';
-import type { StackScreenProps } from '../../navigation/routeParams';
 
 const profileSchema = object({ name: nameField, organizationName: nameField });
 
-interface ProfileFormProps {
-  organization: Organization;
-  onSaved: () => void;
-}
-
-function ProfileForm({ organization, onSaved }: ProfileFormProps): ReactNode {
+function ProfileForm({ organization }: { organization: Organization }): ReactNode {
   const { t } = useTranslation(['manager', 'common']);
   const { user } = useAccount();
   const isOwner = organization.ownerUserId === user.id;
@@ -28,12 +22,11 @@ function ProfileForm({ organization, onSaved }: ProfileFormProps): ReactNode {
     name: user.name,
     organizationName: organization.name,
   }));
-  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { closeForm } = useDiscardGuard(form.formState.isDirty);
   const submission = useFormSubmission(form, async ({ name, organizationName }) => {
     await updateProfile.mutateAsync({ name });
     if (isOwner) await renameOrganization.mutateAsync(organizationName);
-    disableGuard();
-    onSaved();
+    closeForm();
   });
 
   return (
@@ -60,11 +53,11 @@ function ProfileForm({ organization, onSaved }: ProfileFormProps): ReactNode {
   );
 }
 
-export function ProfileFormScreen({ navigation }: StackScreenProps<'ProfileForm'>): ReactNode {
+export function ProfileFormScreen(): ReactNode {
   const { t } = useTranslation('manager');
   const organizationQuery = useOrganization();
   if (!organizationQuery.data) {
     return <FormFallbackScreen title={t('settings.profile.title')} queries={[organizationQuery]} />;
   }
-  return <ProfileForm organization={organizationQuery.data} onSaved={navigation.goBack} />;
+  return <ProfileForm organization={organizationQuery.data} />;
 }

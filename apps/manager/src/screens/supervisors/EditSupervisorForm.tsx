@@ -21,25 +21,15 @@ import { useInviteMutation } from '../../hooks/useSupervisors';
 interface EditSupervisorFormProps {
   supervisor: User;
   sites: Site[];
-  onDone: () => void;
 }
 
-export function EditSupervisorForm({
-  supervisor,
-  sites,
-  onDone,
-}: EditSupervisorFormProps): ReactNode {
+export function EditSupervisorForm({ supervisor, sites }: EditSupervisorFormProps): ReactNode {
   const { t } = useTranslation(['manager', 'common']);
   const { id: userId, name, email, siteIds } = supervisor;
   const updateSites = useCallable('updateSupervisorSites');
   const removeSupervisor = useInviteMutation('removeSupervisor');
   const form = useSchemaForm(requestSchemas.updateSupervisorSites, () => ({ userId, siteIds }));
-  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
-
-  function closeForm(): void {
-    disableGuard();
-    onDone();
-  }
+  const { closeForm } = useDiscardGuard(form.formState.isDirty);
 
   const submission = useFormSubmission(form, (request) =>
     updateSites.mutateAsync(request, { onSuccess: closeForm }),

@@ -17,14 +17,9 @@ import { useInviteMutation } from '../../hooks/useSupervisors';
 interface InviteSupervisorFormProps {
   supervisors: User[];
   sites: Site[];
-  onDone: () => void;
 }
 
-export function InviteSupervisorForm({
-  supervisors,
-  sites,
-  onDone,
-}: InviteSupervisorFormProps): ReactNode {
+export function InviteSupervisorForm({ supervisors, sites }: InviteSupervisorFormProps): ReactNode {
   const { t } = useTranslation('manager');
   const { user } = useAccount();
   const showToast = useToast();
@@ -34,12 +29,11 @@ export function InviteSupervisorForm({
     email: emailField.notOneOf(organizationEmails, t('supervisors.invite.alreadyJoined')),
   });
   const form = useSchemaForm(schema, () => ({ email: '', siteIds: getPreselectedSiteIds(sites) }));
-  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { closeForm } = useDiscardGuard(form.formState.isDirty);
   const submission = useFormSubmission(form, async (request) => {
     await inviteSupervisor.mutateAsync(request);
     showToast(t('supervisors.invite.success', { email: request.email }));
-    disableGuard();
-    onDone();
+    closeForm();
   });
 
   return (

@@ -7,10 +7,7 @@ import type { StackScreenProps } from '../../navigation/routeParams';
 import { EditSupervisorForm } from './EditSupervisorForm';
 import { InviteSupervisorForm } from './InviteSupervisorForm';
 
-export function SupervisorFormScreen({
-  navigation,
-  route,
-}: StackScreenProps<'SupervisorForm'>): ReactNode {
+export function SupervisorFormScreen({ route }: StackScreenProps<'SupervisorForm'>): ReactNode {
   const { t } = useTranslation('manager');
   const sitesQuery = useSites();
   const supervisorsQuery = useSupervisors();
@@ -28,9 +25,7 @@ export function SupervisorFormScreen({
     );
   }
   if (supervisor) {
-    return <EditSupervisorForm supervisor={supervisor} sites={sites} onDone={navigation.goBack} />;
+    return <EditSupervisorForm supervisor={supervisor} sites={sites} />;
   }
-  return (
-    <InviteSupervisorForm supervisors={supervisors} sites={sites} onDone={navigation.goBack} />
-  );
+  return <InviteSupervisorForm supervisors={supervisors} sites={sites} />;
 }

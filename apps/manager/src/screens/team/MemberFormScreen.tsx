@@ -42,6 +42,7 @@ function MemberForm({ navigation, route, title, member, sites }: MemberFormProps
   const submission = useFormSubmission(form, async (request) => {
     await saveMember.mutateAsync(request);
     disableGuard();
+    if (!navigation.isFocused()) return;
     if (member) navigation.goBack();
     else navigation.replace('MemberDetail', { memberId: request.memberId });
   });
