@@ -60,8 +60,8 @@ export const scanTexts = defineTranslations({
   es: {
     zone: 'Zona',
     allZones: 'Todas las zonas',
-    member: 'Miembro del equipo',
-    everyone: 'Todo el equipo',
+    member: 'Persona',
+    everyone: 'Todos',
     anyDate: 'Cualquier fecha',
     archivedZones: 'Fuera de uso',
     otherMembers: 'Sin asignar a este sitio',

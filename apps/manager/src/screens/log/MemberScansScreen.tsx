@@ -35,7 +35,9 @@ export function MemberScansScreen({ route }: StackScreenProps<'MemberScans'>): R
   const rapidScanIds = useMemo(() => findRapidScanIds(scans ?? []), [scans]);
 
   function renderScan({ item: scan, index }: { item: Scan; index: number }): ReactElement {
-    const { siteName, timeZone } = lookUpSite(scan.siteId);
+    const { siteName } = lookUpSite(scan.siteId);
+    // A scan that belongs to no site is shown in the time zone where the member works.
+    const { timeZone } = lookUpSite(scan.siteId ?? member?.siteIds[0] ?? null);
     const today = getLocalDate(now, timeZone);
     const dayLabel = formatDayLabel(getLocalDate(scan.scannedAt, timeZone), today);
     return (
