@@ -1,4 +1,9 @@
-import { FUNCTIONS_REGION, LANGUAGES, type CallableName } from '@tidystamp/domain';
+import {
+  CALLABLE_TIMEOUT_SECONDS,
+  FUNCTIONS_REGION,
+  LANGUAGES,
+  type CallableName,
+} from '@tidystamp/domain';
 import { mapValues } from 'es-toolkit';
 import {
   onCall,
@@ -12,7 +17,6 @@ import type { Dependencies } from './dependencies';
 import { INVITE_PAGE_HEADERS, renderInvitePage } from './invites/renderInvitePage';
 import { runSlotJob, SLOT_JOB_TIMEOUT_SECONDS } from './slots/runSlotJob';
 
-const CALLABLE_TIMEOUT_SECONDS = 120;
 const ACCOUNT_DELETION_TIMEOUT_SECONDS = 3_600;
 
 type CloudFunctions = Record<CallableName, CallableFunction<unknown, unknown>> & {

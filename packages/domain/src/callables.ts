@@ -3,6 +3,7 @@ import type { Language, Member, RejectReason, Site, Slot, Zone } from './records
 import type { requestSchemas } from './schemas/requestSchemas';
 
 export const FUNCTIONS_REGION = 'us-central1';
+export const CALLABLE_TIMEOUT_SECONDS = 120;
 
 /** Callables carry datetimes as ISO 8601 strings. */
 export type IsoDatetime = string;
