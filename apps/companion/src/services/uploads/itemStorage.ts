@@ -3,6 +3,7 @@ import { issueItemSchema, scanItemSchema, type UploadItem } from './uploadItems'
 
 /** Unsent items outlive app updates: a new version must keep reading every earlier one. */
 const FORMAT_VERSION = 1;
+const KEY_PREFIX = 'upload:';
 
 /** The subset of AsyncStorage that the queue uses. */
 export interface KeyValueStorage {
@@ -19,7 +20,7 @@ interface StoredItems {
 }
 
 function buildItemKey(memberId: string, itemId: string): string {
-  return `upload:${memberId}:${itemId}`;
+  return `${KEY_PREFIX}${memberId}:${itemId}`;
 }
 
 function parseItem(storedText: string | null): UploadItem | null {
@@ -29,12 +30,32 @@ function parseItem(storedText: string | null): UploadItem | null {
   return schema.isValidSync(envelope.item, { strict: true }) ? envelope.item : null;
 }
 
-export async function readItems(storage: KeyValueStorage, memberId: string): Promise<StoredItems> {
-  const keyPrefix = buildItemKey(memberId, '');
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+async function readMatchingItems(
+  storage: KeyValueStorage,
+  matchesKey: (key: string) => boolean,
+): Promise<StoredItems> {
+  const keys = (await storage.getAllKeys()).filter(matchesKey);
   const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
   const items = entries.flatMap(([, storedText]) => parseItem(storedText) ?? []);
   return { items, unreadableCount: entries.length - items.length };
+}
+
+function isMemberKey(key: string, memberId: string): boolean {
+  return key.startsWith(buildItemKey(memberId, ''));
+}
+
+export function readItems(storage: KeyValueStorage, memberId: string): Promise<StoredItems> {
+  return readMatchingItems(storage, (key) => isMemberKey(key, memberId));
+}
+
+export function readOtherMembersItems(
+  storage: KeyValueStorage,
+  memberId: string,
+): Promise<StoredItems> {
+  return readMatchingItems(
+    storage,
+    (key) => key.startsWith(KEY_PREFIX) && !isMemberKey(key, memberId),
+  );
 }
 
 export function writeItem(storage: KeyValueStorage, item: UploadItem): Promise<void> {

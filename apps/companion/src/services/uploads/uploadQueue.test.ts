@@ -154,6 +154,18 @@ describe('duplicates', () => {
 });
 
 describe('history', () => {
+  test("deletes a former member's expired history and keeps their unsent scan", async () => {
+    const phone = await createBacklog(['valid']);
+    await phone.reconnect();
+    phone.isOnline = false;
+    const { scanId } = await phone.scanToken('offline');
+    await phone.advanceTime(8 * millisecondsInDay);
+
+    await phone.launchApp('ana');
+
+    expect([...phone.storedValues.keys()]).toEqual([`upload:rosa:${scanId}`]);
+  });
+
   test("keeps a rejected scan with the server's reason", async () => {
     const phone = await createBacklog(['old']);
     phone.callFunction.mockResolvedValue({ valid: false, rejectReason: 'stale_code' });

@@ -2,7 +2,13 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { sortBy } from 'es-toolkit/array';
 import { Mutex } from 'es-toolkit/promise';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { readItems, removeItem, writeItem, type KeyValueStorage } from './itemStorage';
+import {
+  readItems,
+  readOtherMembersItems,
+  removeItem,
+  writeItem,
+  type KeyValueStorage,
+} from './itemStorage';
 import { submitItem, type SubmissionDependencies } from './submitItem';
 import type { IssueItem, ScanItem, UploadItem, UploadStatus } from './uploadItems';
 import { createUploadScheduler } from './uploadScheduler';
@@ -45,6 +51,11 @@ interface QueueDependencies extends SubmissionDependencies {
   reportError: (error: unknown) => void;
 }
 
+function isExpired({ status, statusChangedAtMs }: UploadItem, nowMs: number): boolean {
+  const hasVerdict = status === 'sent' || status === 'rejected';
+  return hasVerdict && nowMs - statusChangedAtMs > HISTORY_RETENTION_MS;
+}
+
 /** One member's scans and issues, from the moment they are stored until they leave History. */
 export function createUploadQueue(dependencies: QueueDependencies): UploadQueue {
   const { memberId, storage, photoStore, clock, canUpload, reportError } = dependencies;
@@ -59,6 +70,7 @@ export function createUploadQueue(dependencies: QueueDependencies): UploadQueue 
   }));
   let hasUnpublishedItems = false;
   let isPublishScheduled = false;
+  let hasPrunedOtherMembers = false;
 
   function publishState(): void {
     const items = hasUnpublishedItems ? [...itemsById.values()] : store.getState().items;
@@ -80,8 +92,8 @@ export function createUploadQueue(dependencies: QueueDependencies): UploadQueue 
     hasUnpublishedItems = true;
   }
 
-  function listItems(...statuses: UploadStatus[]): UploadItem[] {
-    return [...itemsById.values()].filter((item) => statuses.includes(item.status));
+  function listItems(status: UploadStatus): UploadItem[] {
+    return [...itemsById.values()].filter((item) => item.status === status);
   }
 
   async function loadItems(): Promise<void> {
@@ -165,9 +177,15 @@ export function createUploadQueue(dependencies: QueueDependencies): UploadQueue 
   }
 
   async function deleteExpiredHistory(): Promise<void> {
-    const cutoffMs = clock.getTimeMs() - HISTORY_RETENTION_MS;
-    for (const item of listItems('sent', 'rejected')) {
-      if (item.statusChangedAtMs < cutoffMs) await deleteItem(item);
+    const nowMs = clock.getTimeMs();
+    const items = [...itemsById.values()];
+    // On a shared phone, a former member's own queue may never run again.
+    if (!hasPrunedOtherMembers && store.getState().loadStatus === 'loaded') {
+      hasPrunedOtherMembers = true;
+      items.push(...(await readOtherMembersItems(storage, memberId)).items);
+    }
+    for (const item of items) {
+      if (isExpired(item, nowMs)) await deleteItem(item);
     }
   }
 
