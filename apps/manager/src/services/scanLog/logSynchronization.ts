@@ -1,4 +1,4 @@
-import type { Scan } from '@tidystamp/domain';
+import { CALLABLE_TIMEOUT_SECONDS, type Scan } from '@tidystamp/domain';
 import { debounce } from 'es-toolkit/function';
 import { delay } from 'es-toolkit/promise';
 import type { Subscription } from '../subscription';
@@ -10,7 +10,7 @@ const LISTENER_LIMIT = 20;
 const BACKFILL_LIMIT = 500;
 const BACKFILL_INTERVAL_MS = 2_000;
 /** `receivedAt` is the start of `submitScan`, so a commit can trail it by the function's timeout. */
-const MAX_COMMIT_DELAY_MS = 120_000;
+const MAX_COMMIT_DELAY_MS = CALLABLE_TIMEOUT_SECONDS * 1_000;
 
 /** Outlives a subscription, so that a replacement listener continues with the loaded pages. */
 export interface LogStore {
