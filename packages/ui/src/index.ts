@@ -1,6 +1,6 @@
 export * from './AppShell';
 export * from './NavigationRoot';
-export type { ColorName, Palette } from './brand/palettes';
+export type { ColorName } from './brand/palettes';
 export * from './controls/Button';
 export * from './controls/Chip';
 export * from './controls/FilterChip';

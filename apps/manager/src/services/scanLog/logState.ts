@@ -39,7 +39,7 @@ export interface LogRows {
 }
 
 /** Firestore's order for the pages: `scannedAt` descending, then id descending. */
-export function compareLogOrder(first: LogCursor, second: LogCursor): number {
+function compareLogOrder(first: LogCursor, second: LogCursor): number {
   if (first.id === second.id) return 0;
   return second.scannedAt.getTime() - first.scannedAt.getTime() || (first.id < second.id ? 1 : -1);
 }
