@@ -15,14 +15,14 @@ import {
   createSupervisor,
   createZone,
 } from '../../dev/data/builders';
-import { closeClients, signInClient } from '../support/backend/reportFixtures';
+import { tearDownReportFixtures, signInClient } from '../support/backend/reportFixtures';
 
 // The dates are in the future, so that no run of the slot job changes these slots.
 const MONDAY_MORNING = new Date('2091-01-08T07:00Z');
 const TUESDAY_NIGHT = new Date('2091-01-09T00:05Z');
 const NIGHT_SHIFT = { windowStart: '22:00', windowEnd: '02:00', endsNextDay: true };
 
-afterAll(closeClients);
+afterAll(tearDownReportFixtures);
 
 async function createDataScope(account, siteIds = null) {
   return { app: await signInClient(account), orgId: account.orgId, siteIds };
