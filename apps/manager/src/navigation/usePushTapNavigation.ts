@@ -38,7 +38,8 @@ export function usePushTapNavigation(): void {
     setPushData(null);
 
     if (issueId) {
-      navigation.navigate('IssueDetail', { issueId });
+      // `navigate` would reuse an open issue's screen and discard its unsaved note.
+      navigation.push('IssueDetail', { issueId });
     } else if (zoneId && slotId && !site.archived) {
       navigation.navigate('ZoneDetail', { siteId, zoneId, missedSlotId: slotId });
     } else {
