@@ -5,8 +5,8 @@ import { getChromiumLaunchOptions } from './dev/previews/chromium';
 export default defineConfig({
   outputDir: 'build/playwright',
   reporter: 'list',
-  // The tests share one backend, whose slot job acts on every organization.
-  workers: 1,
+  workers: '50%',
+  fullyParallel: true,
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -21,7 +21,9 @@ export default defineConfig({
   },
   webServer: { command: 'tsx dev/scripts/servePreviews.ts', port: PORTS.printService },
   projects: [
-    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'e2e', testDir: 'test/e2e', grepInvert: /@exclusive/ },
+    // These run the slot job with a future clock, which acts on every test's organization.
+    { name: 'exclusive', testDir: 'test/e2e', grep: /@exclusive/, workers: 1 },
     { name: 'screenshots', testDir: 'test/screenshots', timeout: 600_000 },
   ],
 });

@@ -60,7 +60,7 @@ async function launchWithNewInvite(page, email) {
   await launchWithInvite(page, inviteCode);
 }
 
-test('acceptance 12: a supervisor invited by email sees only the assigned site', async ({
+test('acceptance check 12: a supervisor invited by email sees only the assigned site', async ({
   page,
 }) => {
   const email = generateEmail('sam');
