@@ -5,8 +5,9 @@ import {
   createSite,
   createSiteFixture,
   createZone,
+  submitScanAt,
 } from '../support/backend/fixtures';
-import { atTime, runSlotJobAt } from '../support/backend/testBackend';
+import { atTime, runSlotJobAt, setCurrentTime } from '../support/backend/testBackend';
 
 test("lists only the member's active sites and zones", async () => {
   const { manager, site, zone } = await createSiteFixture();
@@ -34,6 +35,18 @@ test("gives a zone's token hash and never its token", async () => {
     createHash('sha256').update(zone.tagToken).digest('hex'),
   );
   expect(JSON.stringify(assignments)).not.toContain(zone.tagToken);
+});
+
+test("shows a teammate's cleaning without the teammate's name", async () => {
+  const { manager, site, zone, member } = await createScheduleFixture();
+  const teammate = await createMember(manager, [site.id], { name: 'Luis Vega' });
+  setCurrentTime(atTime('11:00'));
+  await submitScanAt(teammate, zone, atTime('11:00'));
+
+  const assignments = await member.callFunction('getMemberAssignments');
+
+  expect(assignments.slots[0].status).toBe('done');
+  expect(JSON.stringify(assignments)).not.toContain('Luis Vega');
 });
 
 test.each([

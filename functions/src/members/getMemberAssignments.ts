@@ -19,7 +19,7 @@ import { listActiveZones } from '../zones/listActiveZones';
 
 function convertToAssignedZone(zone: Zone): AssignedZone {
   return {
-    ...pick(zone, ['id', 'siteId', 'name', 'type', 'lastScanMemberName']),
+    ...pick(zone, ['id', 'siteId', 'name', 'type']),
     tagTokenHash: computeSha256(zone.tagToken),
     lastScanAt: zone.lastScanAt?.toISOString() ?? null,
   };
@@ -27,19 +27,10 @@ function convertToAssignedZone(zone: Zone): AssignedZone {
 
 function convertToAssignedSlot(slot: Slot): AssignedSlot {
   return {
-    ...pick(slot, [
-      'id',
-      'siteId',
-      'scheduleId',
-      'zoneId',
-      'localDate',
-      'status',
-      'scanMemberName',
-    ]),
+    ...pick(slot, ['id', 'siteId', 'scheduleId', 'zoneId', 'localDate', 'status']),
     dueStart: slot.dueStart.toISOString(),
     dueEnd: slot.dueEnd.toISOString(),
     graceEnd: slot.graceEnd.toISOString(),
-    scannedAt: slot.scannedAt?.toISOString() ?? null,
   };
 }
 

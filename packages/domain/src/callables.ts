@@ -28,10 +28,7 @@ export interface PendingSupervisorInvite {
 
 export type AssignedSite = Pick<Site, 'id' | 'name' | 'address' | 'timeZone'>;
 
-export interface AssignedZone extends Pick<
-  Zone,
-  'id' | 'siteId' | 'name' | 'type' | 'lastScanMemberName'
-> {
+export interface AssignedZone extends Pick<Zone, 'id' | 'siteId' | 'name' | 'type'> {
   /** Lower-case hex SHA-256 of the tag token. The token itself never reaches a cleaner's phone. */
   tagTokenHash: string;
   lastScanAt: IsoDatetime | null;
@@ -39,12 +36,11 @@ export interface AssignedZone extends Pick<
 
 export interface AssignedSlot extends Pick<
   Slot,
-  'id' | 'siteId' | 'scheduleId' | 'zoneId' | 'localDate' | 'status' | 'scanMemberName'
+  'id' | 'siteId' | 'scheduleId' | 'zoneId' | 'localDate' | 'status'
 > {
   dueStart: IsoDatetime;
   dueEnd: IsoDatetime;
   graceEnd: IsoDatetime;
-  scannedAt: IsoDatetime | null;
 }
 
 export interface MemberAssignments {
