@@ -155,6 +155,15 @@ describe('duplicates and concurrency', () => {
     expect(await readCollection('scans')).toEqual([firstScan]);
   });
 
+  test.each([
+    ['a teammate', 'member_mismatch', () => createMember(manager, [site.id])],
+    ['another organization', 'record_not_found', async () => (await createSiteFixture()).member],
+  ])('refuses a clientScanId of %s as %s', async (_description, reason, createOtherMember) => {
+    const clientScanId = await submitScanAt(await createOtherMember(), zone, atTime('08:30'));
+
+    await expectRefusal(submitScan({ clientScanId }), reason);
+  });
+
   test('stores one scan for twenty concurrent submissions of one clientScanId', async () => {
     await Promise.all(range(20).map(() => submitScan({ clientScanId: 'scan-1' })));
 

@@ -6,6 +6,7 @@ import { createCallableError } from '../callables/callableError';
 import { defineCallable } from '../callables/defineCallable';
 import { findOwnedRecord, getOwnedRecord, getRecord } from '../database/reads';
 import { catchWriteConflict } from '../database/writes';
+import { createMemberBatch, createMemberDeletedError } from '../members/createMemberBatch';
 import { computeSha256 } from '../tokens';
 import { callMediaStore } from './callMediaStore';
 import { decodePhoto } from './decodePhoto';
@@ -66,7 +67,15 @@ export const submitIssue = defineCallable(
       resolvedByName: null,
       resolvedAt: null,
     };
-    const batch = database.firestore.batch().create(issueReference, issue).delete(uploadReference);
-    if (await catchWriteConflict(batch.commit())) await sendIssuePush(issue, site, context);
+    const batch = createMemberBatch(database, member)
+      .create(issueReference, issue)
+      .delete(uploadReference);
+    if (await catchWriteConflict(batch.commit())) return sendIssuePush(issue, site, context);
+    if (await findOwnedRecord(issueReference, orgId)) return;
+
+    // The organization's deletion may have finished before these photos were stored.
+    await Promise.all(photoKeys.map((photoKey) => mediaStore.deleteObject(photoKey)));
+    await uploadReference.delete();
+    throw createMemberDeletedError(member);
   },
 );

@@ -11,8 +11,9 @@ import {
   parseMemberSession,
 } from '../callables/authentication';
 import { defineCallable } from '../callables/defineCallable';
-import { getOwnedRecord } from '../database/reads';
+import { findOwnedRecord } from '../database/reads';
 import { catchWriteConflict } from '../database/writes';
+import { createMemberBatch, createMemberDeletedError } from '../members/createMemberBatch';
 import { applyScan } from './applyScan';
 import { findZoneByToken } from './findZoneByToken';
 
@@ -58,10 +59,12 @@ export const submitScan = defineCallable(
     const scanReference = database.scans.doc(request.clientScanId);
     let zoneSnapshot = tokenZoneSnapshot;
     let scan = buildScan(request, member, zoneSnapshot?.data(), now);
-    const isDuplicate = !(await catchWriteConflict(scanReference.create(scan)));
-    if (isDuplicate) {
-      scan = await getOwnedRecord(scanReference, member.orgId);
-      assertSameMember(scan.memberId, member);
+    const batch = createMemberBatch(database, member).create(scanReference, scan);
+    if (!(await catchWriteConflict(batch.commit()))) {
+      const storedScan = await findOwnedRecord(scanReference, member.orgId);
+      if (!storedScan) throw createMemberDeletedError(member);
+      assertSameMember(storedScan.memberId, member);
+      scan = storedScan;
       zoneSnapshot = await findZoneByToken(database, scan.tokenScanned);
     }
 
