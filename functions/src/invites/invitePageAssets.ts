@@ -30,14 +30,21 @@ a:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
 a.open { min-height: 56px; margin-top: 24px; border: 0; border-bottom: 2px solid var(--primaryEdge); background: var(--primary); color: var(--onPrimary); font-size: 18px; }
 `;
 
-/** The invite code is in the URL fragment, so only the browser can select the section. */
+/**
+ * The invite code is in the URL fragment, so only the browser can select the section. `openedAt`
+ * lets the app distinguish a new tap from a link that Android delivers again.
+ */
 export const PAGE_SCRIPT = `
 const appUrlPrefixes = ${JSON.stringify(INVITE_APP_URL_PREFIXES)};
 function showSection() {
   const match = /^#(member|supervisor)(?:=|%3[Dd])([A-Za-z0-9]{${INVITE_CODE_LENGTH}})/.exec(location.hash);
   const sectionId = match ? match[1] : 'incomplete';
   for (const section of document.querySelectorAll('section')) section.hidden = section.id !== sectionId;
-  if (match) document.querySelector('#' + sectionId + ' .open').href = appUrlPrefixes[sectionId] + match[2];
+  if (!match) return;
+  const appUrl = appUrlPrefixes[sectionId] + match[2];
+  const link = document.querySelector('#' + sectionId + ' .open');
+  link.href = appUrl;
+  link.onclick = () => { link.href = appUrl + '&openedAt=' + Date.now(); };
 }
 addEventListener('hashchange', showSection);
 showSection();

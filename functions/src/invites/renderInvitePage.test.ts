@@ -1,3 +1,5 @@
+import { runInNewContext } from 'node:vm';
+import { PAGE_SCRIPT } from './invitePageAssets';
 import { createHash } from 'node:crypto';
 import { INVITE_PAGE_HEADERS, renderInvitePage } from './renderInvitePage';
 
@@ -34,4 +36,19 @@ test.each(['script', 'style'])('allows only its own inline %s', (tagName) => {
   expect(INVITE_PAGE_HEADERS['Content-Security-Policy']).toContain(
     `${tagName}-src 'sha256-${hash}';`,
   );
+});
+
+test('opens the app with the invite code and the time of the tap', () => {
+  const inviteCode = 'A'.repeat(32);
+  const link = {};
+  runInNewContext(PAGE_SCRIPT, {
+    location: { hash: `#member=${inviteCode}` },
+    document: { querySelectorAll: () => [], querySelector: () => link },
+    addEventListener: jest.fn(),
+    Date: { now: () => 123 },
+  });
+
+  link.onclick();
+
+  expect(link.href).toBe(`tidystamp://join?member=${inviteCode}&openedAt=123`);
 });

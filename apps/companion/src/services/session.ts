@@ -79,7 +79,7 @@ export async function signInWithLink(
 ): Promise<AccessFailure | null> {
   const link = parseInviteLink(text, 'member');
   if (link.status !== 'complete') return `link_${link.status}`;
-  // Android delivers the launching link again whenever it restores a killed app.
+  // Members reopen their link to start the app, also offline or after it has expired.
   if (isCurrentInvite(link.inviteCode)) return null;
   try {
     await redeemInvite(firebaseClient, link.inviteCode, confirmSwitch);
