@@ -14,14 +14,18 @@ function Probe() {
 }
 
 /** The tap is delivered before the sites have loaded, as on a cold start. */
-async function listDestinations(pushData) {
+async function tapPush(pushData) {
   const notifications = { subscribeToTaps: (onTap) => onTap(pushData) };
   const { navigationActions } = renderScreen(Probe, {
     records: { sites },
     deviceAdapters: { notifications },
   });
   await act(() => jest.advanceTimersByTimeAsync(100));
-  return navigationActions.map(({ payload }) => [payload.name, payload.params]);
+  return navigationActions;
+}
+
+async function listDestinations(pushData) {
+  return (await tapPush(pushData)).map(({ payload }) => [payload.name, payload.params]);
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -58,4 +62,10 @@ test.each([
   ['no data', undefined],
 ])('a push with %s opens nothing', async (_defect, pushData) => {
   expect(await listDestinations(pushData)).toEqual([]);
+});
+
+test('an issue opens above the current screen, which may hold the note of another', async () => {
+  const actions = await tapPush({ type: 'issue', siteId: 'gym', issueId: 'leak' });
+
+  expect(actions).toMatchObject([{ type: 'PUSH' }]);
 });
