@@ -24,11 +24,7 @@ import { IssueSummary } from './IssueSummary';
 import { PhotoGrid } from './PhotoGrid';
 
 export function IssueDetailScreen({ route }: StackScreenProps<'IssueDetail'>): ReactNode {
-  // A notification can change the route's issue, which must not inherit the previous form.
-  return <IssueDetail key={route.params.issueId} issueId={route.params.issueId} />;
-}
-
-function IssueDetail({ issueId }: { issueId: string }): ReactNode {
+  const { issueId } = route.params;
   const { t } = useTranslation('manager');
   const showToast = useToast();
   const requireOnline = useOnlineAction();
