@@ -24,7 +24,7 @@ import { useAccount } from './useAccount';
 import { useIsOffline } from './useConnection';
 import { useDependencies } from './useDependencies';
 import { useLiveQuery } from './useLiveQuery';
-import { usePagedLiveQuery, type PagedLiveQuery } from './usePagedLiveQuery';
+import { useListCount, usePagedLiveQuery, type PagedLiveQuery } from './usePagedLiveQuery';
 import { useUpdateProfile } from './useProfile';
 
 const OPEN_COUNT_QUERY_KEY = ['alerts', 'openCount'];
@@ -35,6 +35,7 @@ export function useAlerts(filter: AlertFilter): PagedLiveQuery<Slot> {
     queryKey: ['alerts', 'list', filter],
     createSubscription: (itemLimit) => subscribeToAlerts(scope, filter, itemLimit),
     getSortDate: (slot) => slot.dueEnd,
+    countQueryKey: [...OPEN_COUNT_QUERY_KEY, filter.siteId],
   });
 }
 
@@ -47,22 +48,12 @@ export function useAlertSlot(slotId: string): UseQueryResult<Slot | null> {
   });
 }
 
-/** The server counts only when the alerts exceed one page, and again when that page changes. */
 export function useOpenAlertCount(siteId: string | null): number | undefined {
   const { scope } = useAccount();
-  const { query: firstPageQuery, hasNextPage } = useAlerts({ status: 'open', siteId });
-  const firstPage = firstPageQuery.data;
-  const { data: serverCount, refetch } = useQuery({
-    queryKey: [...OPEN_COUNT_QUERY_KEY, siteId],
-    queryFn: () => countOpenAlerts(scope, siteId),
-    enabled: hasNextPage,
-  });
-
-  useEffect(() => {
-    if (hasNextPage) void refetch();
-  }, [firstPage, hasNextPage, refetch]);
-
-  return hasNextPage ? serverCount : firstPage?.length;
+  const openAlerts = useAlerts({ status: 'open', siteId });
+  return useListCount(openAlerts, [...OPEN_COUNT_QUERY_KEY, siteId], () =>
+    countOpenAlerts(scope, siteId),
+  );
 }
 
 function useUnreadAlerts(): UnreadAlerts | undefined {

@@ -6,37 +6,27 @@ import { subscribeToRecord } from '../services/scopedQueries';
 import { useAccount } from './useAccount';
 import { useDependencies } from './useDependencies';
 import { useLiveQuery } from './useLiveQuery';
-import { usePagedLiveQuery, type PagedLiveQuery } from './usePagedLiveQuery';
+import { useListCount, usePagedLiveQuery, type PagedLiveQuery } from './usePagedLiveQuery';
 
-const LIST_KEY = ['issues', 'list'];
-const OPEN_COUNT_KEY = ['issues', 'openCount'];
+const LIST_QUERY_KEY = ['issues', 'list'];
+const OPEN_COUNT_QUERY_KEY = ['issues', 'openCount'];
 
 export function useIssues(location: IssueLocation, status: IssueStatus): PagedLiveQuery<Issue> {
   const { scope } = useAccount();
-  const queryClient = useQueryClient();
-  return usePagedLiveQuery<Issue>({
-    queryKey: [...LIST_KEY, location, status],
-    createSubscription: (issueLimit) => (onData, onError) => {
-      const subscription = subscribeToIssues(scope, location, status, issueLimit);
-      return subscription((issues) => {
-        void queryClient.invalidateQueries({ queryKey: [...OPEN_COUNT_KEY, location] });
-        onData(issues);
-      }, onError);
-    },
+  return usePagedLiveQuery({
+    queryKey: [...LIST_QUERY_KEY, location, status],
+    createSubscription: (issueLimit) => subscribeToIssues(scope, location, status, issueLimit),
     getSortDate: (issue) => issue.createdAt,
+    countQueryKey: [...OPEN_COUNT_QUERY_KEY, location],
   });
 }
 
-/** The length of the live open list, or a count query when that list has more than one page. */
 export function useOpenIssueCount(location: IssueLocation): number | undefined {
   const { scope } = useAccount();
-  const { query: listQuery, hasNextPage } = useIssues(location, 'open');
-  const { data: serverCount } = useQuery({
-    queryKey: [...OPEN_COUNT_KEY, location],
-    queryFn: () => countOpenIssues(scope, location),
-    enabled: hasNextPage,
-  });
-  return hasNextPage ? serverCount : listQuery.data?.length;
+  const openIssues = useIssues(location, 'open');
+  return useListCount(openIssues, [...OPEN_COUNT_QUERY_KEY, location], () =>
+    countOpenIssues(scope, location),
+  );
 }
 
 /** Shows the issue from a cached list until its own listener replies, so it also opens offline. */
@@ -46,7 +36,7 @@ export function useIssue(issueId: string): UseQueryResult<Issue | null> {
 
   function findListedIssue(): Issue | undefined {
     return queryClient
-      .getQueriesData<Issue[]>({ queryKey: LIST_KEY, type: 'active' })
+      .getQueriesData<Issue[]>({ queryKey: LIST_QUERY_KEY, type: 'active' })
       .flatMap(([, issues]) => issues ?? [])
       .find((issue) => issue.id === issueId);
   }

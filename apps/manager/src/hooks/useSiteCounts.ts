@@ -16,7 +16,7 @@ import { useAccount } from './useAccount';
 import { useLiveQuery } from './useLiveQuery';
 import { fetchVersionedData, useVersionedQuery } from './useVersionedQuery';
 
-const COUNTS_KEY = 'siteCounts';
+const COUNTS_QUERY_KEY = 'siteCounts';
 
 type CountsQuery<Counts> = Pick<UseQueryResult<Counts>, 'data' | 'dataUpdatedAt' | 'failureReason'>;
 
@@ -45,7 +45,7 @@ export function useSiteCounts(site: Site): CountsQuery<SiteCounts> {
   const { scope } = useAccount();
   const revisionQuery = useSiteRevisions((revisions) => revisions.find(({ id }) => id === site.id));
   return useVersionedQuery({
-    queryKey: [COUNTS_KEY, 'site', site.id],
+    queryKey: [COUNTS_QUERY_KEY, 'site', site.id],
     version: getSiteVersion(site, revisionQuery.data),
     fetchData: () => fetchSiteCounts(scope, site, new Date()),
     enabled: useIsCountingEnabled(revisionQuery),
@@ -62,7 +62,7 @@ export function useSummaryCounts(sites: Site[]): CountsQuery<SlotCounts> {
 
   function fetchGroupCounts(group: SiteGroup, now: Date): Promise<SlotCounts> {
     return fetchVersionedData(queryClient, {
-      queryKey: [COUNTS_KEY, 'group', group.sites.map((site) => site.id)],
+      queryKey: [COUNTS_QUERY_KEY, 'group', group.sites.map((site) => site.id)],
       version: getVersion(group.sites),
       // Each night shift takes its own queries, so a group that has one is memoized site by site.
       fetchData: async () =>
@@ -80,7 +80,7 @@ export function useSummaryCounts(sites: Site[]): CountsQuery<SlotCounts> {
   }
 
   return useVersionedQuery({
-    queryKey: [COUNTS_KEY, 'summary'],
+    queryKey: [COUNTS_QUERY_KEY, 'summary'],
     version: getVersion(sites),
     fetchData: () => {
       const now = new Date();
@@ -92,5 +92,5 @@ export function useSummaryCounts(sites: Site[]): CountsQuery<SlotCounts> {
 
 export function useRefreshSiteCounts(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: [COUNTS_KEY] });
+  return () => queryClient.invalidateQueries({ queryKey: [COUNTS_QUERY_KEY] });
 }

@@ -9,7 +9,7 @@ import { spacing } from '../theme/tokens';
 /** Within this scroll offset, a row inserted at the top scrolls into view. */
 const AUTOSCROLL_THRESHOLD = 80;
 
-interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
   /** `cards` puts a gap between items; `rows` joins them, for `RowGroupItem`s. */

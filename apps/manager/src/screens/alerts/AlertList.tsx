@@ -1,9 +1,8 @@
 import type { Site, Slot } from '@tidystamp/domain';
-import { List, SectionTitle, useCurrentTime, useTimeFormatters } from '@tidystamp/ui';
+import { SectionTitle, useCurrentTime, useTimeFormatters } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
-import { NextPageFooter } from '../../components/NextPageFooter';
+import { PagedList } from '../../components/PagedList';
 import type { PagedLiveQuery } from '../../hooks/usePagedLiveQuery';
-import { useRetryFailedQueries } from '../../hooks/useRefetch';
 import { AlertCard } from './AlertCard';
 import { buildAlertRows, type Alert } from './alertRows';
 
@@ -16,9 +15,8 @@ interface AlertListProps {
 export function AlertList({ alerts, sites, onAcknowledge }: AlertListProps): ReactNode {
   const now = useCurrentTime();
   const { formatDayLabel } = useTimeFormatters();
-  const retryFailedQueries = useRetryFailedQueries();
   return (
-    <List
+    <PagedList
       data={buildAlertRows(alerts.query.data ?? [], sites, now, formatDayLabel)}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.slot.id)}
       getItemType={(row) => typeof row}
@@ -29,13 +27,7 @@ export function AlertList({ alerts, sites, onAcknowledge }: AlertListProps): Rea
           <AlertCard slot={row.slot} site={row.site} onAcknowledge={() => onAcknowledge(row)} />
         )
       }
-      onRefresh={alerts.query.refetch}
-      onEndReached={alerts.loadNextPage}
-      ListFooterComponent={
-        alerts.hasNextPage ? (
-          <NextPageFooter hasFailed={alerts.query.failureCount > 0} onRetry={retryFailedQueries} />
-        ) : null
-      }
+      pagedQuery={alerts}
     />
   );
 }

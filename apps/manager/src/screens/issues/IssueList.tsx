@@ -1,22 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { IssueStatus } from '@tidystamp/domain';
-import {
-  Chip,
-  EmptyState,
-  List,
-  NoResultsState,
-  ScrollContent,
-  useCurrentTime,
-} from '@tidystamp/ui';
+import { Chip, EmptyState, NoResultsState, ScrollContent, useCurrentTime } from '@tidystamp/ui';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterBar } from '../../components/FilterBar';
-import { NextPageFooter } from '../../components/NextPageFooter';
+import { PagedList } from '../../components/PagedList';
 import { QueryFallback } from '../../components/QueryFallback';
 import { useIssues, useOpenIssueCount } from '../../hooks/useIssues';
-import { useRetryFailedQueries } from '../../hooks/useRefetch';
 import { useSiteLookup } from '../../hooks/useSiteLookup';
 import type { IssueLocation } from '../../services/issues';
 import { IssueCard } from './IssueCard';
@@ -32,11 +24,11 @@ interface IssueListProps {
 export function IssueList({ location, siteFilter, onClearFilters }: IssueListProps): ReactNode {
   const { t } = useTranslation('manager');
   const navigation = useNavigation();
-  const retryFailedQueries = useRetryFailedQueries();
   const lookUpSite = useSiteLookup();
   const now = useCurrentTime();
   const [status, setStatus] = useState<IssueStatus>('open');
-  const { query, hasNextPage, loadNextPage } = useIssues(location, status);
+  const pagedQuery = useIssues(location, status);
+  const { query } = pagedQuery;
   const openCount = useOpenIssueCount(location);
 
   function renderBody(): ReactNode {
@@ -57,7 +49,7 @@ export function IssueList({ location, siteFilter, onClearFilters }: IssueListPro
       );
     }
     return (
-      <List
+      <PagedList
         // Each filter starts at the top of its own list.
         key={`${status}/${location.siteId}`}
         testID="issue-list"
@@ -71,13 +63,7 @@ export function IssueList({ location, siteFilter, onClearFilters }: IssueListPro
             onPress={() => navigation.navigate('IssueDetail', { issueId: issue.id })}
           />
         )}
-        onRefresh={query.refetch}
-        onEndReached={loadNextPage}
-        ListFooterComponent={
-          hasNextPage ? (
-            <NextPageFooter hasFailed={query.failureReason !== null} onRetry={retryFailedQueries} />
-          ) : null
-        }
+        pagedQuery={pagedQuery}
       />
     );
   }

@@ -2,7 +2,6 @@ import { getLocalDate, type Scan } from '@tidystamp/domain';
 import { findRapidScanIds } from '@tidystamp/domain/scanMarkers';
 import {
   EmptyState,
-  List,
   RowGroupItem,
   ScrollContent,
   useCurrentTime,
@@ -12,10 +11,9 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ManagerScreen } from '../../components/ManagerScreen';
-import { NextPageFooter } from '../../components/NextPageFooter';
+import { PagedList } from '../../components/PagedList';
 import { QueryFallback } from '../../components/QueryFallback';
 import { useMember } from '../../hooks/useRecords';
-import { useRetryFailedQueries } from '../../hooks/useRefetch';
 import { useMemberScans } from '../../hooks/useScans';
 import { useSiteLookup } from '../../hooks/useSiteLookup';
 import type { StackScreenProps } from '../../navigation/routeParams';
@@ -26,11 +24,11 @@ export function MemberScansScreen({ route }: StackScreenProps<'MemberScans'>): R
   const { t } = useTranslation('manager');
   const { formatDayLabel } = useTimeFormatters();
   const { openScanSheet, scanSheet } = useScanSheet();
-  const retryFailedQueries = useRetryFailedQueries();
   const lookUpSite = useSiteLookup();
   const now = useCurrentTime();
   const member = useMember(route.params.memberId).data;
-  const { query, hasNextPage, loadNextPage } = useMemberScans(route.params.memberId);
+  const pagedQuery = useMemberScans(route.params.memberId);
+  const { query } = pagedQuery;
   const scans = query.data;
   const rapidScanIds = useMemo(() => findRapidScanIds(scans ?? []), [scans]);
 
@@ -69,19 +67,13 @@ export function MemberScansScreen({ route }: StackScreenProps<'MemberScans'>): R
       );
     }
     return (
-      <List
+      <PagedList
         testID="member-scans"
         variant="rows"
         data={scans}
         keyExtractor={(scan) => scan.id}
         renderItem={renderScan}
-        onRefresh={query.refetch}
-        onEndReached={loadNextPage}
-        ListFooterComponent={
-          hasNextPage ? (
-            <NextPageFooter hasFailed={query.failureReason !== null} onRetry={retryFailedQueries} />
-          ) : null
-        }
+        pagedQuery={pagedQuery}
       />
     );
   }
