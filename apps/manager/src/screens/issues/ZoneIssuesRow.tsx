@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Zone } from '@tidystamp/domain';
-import { IconTile, ListRow, RowGroup } from '@tidystamp/ui';
+import { IconTile, ListRow, Notice, RowGroup } from '@tidystamp/ui';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenIssueCount } from '../../hooks/useIssues';
+import { useIssues, useOpenIssueCount } from '../../hooks/useIssues';
 
 /** Renders nothing while the zone has no open issue. */
 export function ZoneIssuesRow({ zone }: { zone: Zone }): ReactNode {
@@ -12,7 +12,9 @@ export function ZoneIssuesRow({ zone }: { zone: Zone }): ReactNode {
   const navigation = useNavigation();
   const location = { siteId: zone.siteId, zoneId: zone.id };
   const openCount = useOpenIssueCount(location);
-  if (!openCount) return null;
+  const { query } = useIssues(location, 'open');
+
+  if (!openCount) return query.failureReason && <Notice message={t('issues.zoneLoadFailed')} />;
   return (
     <RowGroup>
       <ListRow

@@ -59,6 +59,16 @@ describe('lists', () => {
     expect(await screen.findByText('Open · 45')).toBeOnTheScreen();
   });
 
+  test("a zone's row reports a failed load", async () => {
+    renderScreen(() => <ZoneIssuesRow zone={{ id: 'restroom', siteId: 'gym' }} />, {
+      records: { issues: new Error('listener failed') },
+    });
+
+    expect(
+      await screen.findByText("We couldn't load this zone's issues. Trying again…"),
+    ).toBeOnTheScreen();
+  });
+
   test("a zone's row opens its issues", async () => {
     const { navigationActions } = renderScreen(
       () => <ZoneIssuesRow zone={{ id: 'restroom', siteId: 'gym' }} />,
