@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { getLocalDate, requestSchemas, type Site } from '@tidystamp/domain';
 import {
   createStylesHook,
@@ -46,7 +45,6 @@ export function ClosedDatesScreen({ route }: StackScreenProps<'ClosedDates'>): R
 function ClosedDatesForm({ site }: { site: Site }): ReactNode {
   const { t } = useTranslation(['manager', 'common']);
   const styles = useStyles();
-  const navigation = useNavigation();
   const showToast = useToast();
   const requireOnline = useOnlineAction();
   const saveSite = useCallable('saveSite');
@@ -55,14 +53,13 @@ function ClosedDatesForm({ site }: { site: Site }): ReactNode {
 
   const form = useSchemaForm(closedDatesSchema, () => ({ closedDates: site.closedDates }));
   const { field, fieldState } = useController({ control: form.control, name: 'closedDates' });
-  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { closeForm } = useDiscardGuard(form.formState.isDirty);
   const [pastDates, upcomingDates] = partition(field.value ?? [], (date) => date < today);
   const { count, dates } = useClosedDatesSummary({ closedDates: upcomingDates, timeZone });
 
   const submission = useFormSubmission(form, async ({ closedDates }) => {
     await saveSite.mutateAsync({ siteId, name, address, timeZone, closedDates });
-    disableGuard();
-    navigation.goBack();
+    closeForm();
     showToast(t('schedules.closedDates.savedToast'));
   });
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   requestSchemas,
   type Schedule,
@@ -60,13 +59,12 @@ function createDefaultValues({ site, zones, schedule }: ScheduleFormProps): Sche
 export function ScheduleForm(props: ScheduleFormProps): ReactNode {
   const { title, site, zones, schedule } = props;
   const { t } = useTranslation('manager');
-  const navigation = useNavigation();
   const showToast = useToast();
   const showNotificationPrompt = useNotificationPrompt();
   const saveSchedule = useCallable('saveSchedule');
   const form = useSchemaForm(requestSchemas.saveSchedule, () => createDefaultValues(props));
   const { control, formState, trigger } = form;
-  const { disableGuard } = useDiscardGuard(formState.isDirty);
+  const { closeForm } = useDiscardGuard(formState.isDirty);
   const values = form.watch();
   // The live value, so that saving does not undo a pause made on another phone meanwhile.
   const active = schedule?.active ?? true;
@@ -85,8 +83,7 @@ export function ScheduleForm(props: ScheduleFormProps): ReactNode {
 
   const submission = useFormSubmission(form, async (request) => {
     await saveSchedule.mutateAsync({ ...request, active });
-    disableGuard();
-    navigation.goBack();
+    closeForm();
     await showNotificationPrompt();
     showToast(t('schedules.form.savedToast'));
   });

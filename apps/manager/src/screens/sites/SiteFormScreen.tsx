@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { requestSchemas, type Site } from '@tidystamp/domain';
 import {
   Button,
@@ -41,7 +40,6 @@ export function SiteFormScreen({ route }: StackScreenProps<'SiteForm'>): ReactNo
 
 function SiteForm({ site }: { site: Site | undefined }): ReactNode {
   const { t } = useTranslation('manager');
-  const navigation = useNavigation();
   const saveSite = useCallable('saveSite');
   const initialTimeZone = site?.timeZone ?? getDeviceTimeZone();
   const timeZoneOptions = useMemo(
@@ -54,11 +52,10 @@ function SiteForm({ site }: { site: Site | undefined }): ReactNode {
     address: site?.address ?? '',
     timeZone: initialTimeZone,
   }));
-  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { closeForm, disableGuard } = useDiscardGuard(form.formState.isDirty);
   const submission = useFormSubmission(form, async (request) => {
     await saveSite.mutateAsync(request);
-    disableGuard();
-    navigation.goBack();
+    closeForm();
   });
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { getFailureReason, requestSchemas, type Zone, type ZoneType } from '@tidystamp/domain';
 import { suggestZoneType } from '@tidystamp/domain/zoneLists';
 import {
@@ -46,7 +45,6 @@ export function ZoneFormScreen({ route }: StackScreenProps<'ZoneForm'>): ReactNo
 
 function ZoneForm({ siteId, zone }: { siteId: string; zone: Zone | undefined }): ReactNode {
   const { t } = useTranslation(['manager', 'common']);
-  const navigation = useNavigation();
   const getFailureMessage = useFailureMessage();
   const saveZone = useCallable('saveZone');
   const typeSheet = useDisclosure();
@@ -60,12 +58,11 @@ function ZoneForm({ siteId, zone }: { siteId: string; zone: Zone | undefined }):
   const type = selectedType ?? zone?.type ?? suggestZoneType(name);
 
   const isTypeChanged = selectedType !== undefined && selectedType !== zone?.type;
-  const { disableGuard } = useDiscardGuard(form.formState.isDirty || isTypeChanged);
+  const { closeForm, disableGuard } = useDiscardGuard(form.formState.isDirty || isTypeChanged);
   const submission = useFormSubmission(form, async (values) => {
     try {
       await saveZone.mutateAsync({ ...values, type });
-      disableGuard();
-      navigation.goBack();
+      closeForm();
     } catch (error) {
       if (getFailureReason(error) !== 'zone_name_taken') throw error;
       form.setError('name', { message: getFailureMessage(error) }, { shouldFocus: true });

@@ -2,7 +2,6 @@ import { LIMITS } from '@tidystamp/domain';
 import {
   Button,
   Column,
-  FailureNotice,
   List,
   Notice,
   RowGroupItem,
@@ -20,6 +19,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ManagerScreen } from '../../components/ManagerScreen';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useCallable } from '../../hooks/useCallable';
 import { useOnlineAction } from '../../hooks/useConnection';
 import type { StackScreenProps } from '../../navigation/routeParams';
@@ -27,10 +27,7 @@ import { useZoneDrafts } from './useZoneDrafts';
 import { ZoneDraftRow } from './ZoneDraftRow';
 import { ZoneTypeSheet } from './ZoneTypeSheet';
 
-export function ZoneListFormScreen({
-  navigation,
-  route,
-}: StackScreenProps<'ZoneListForm'>): ReactNode {
+export function ZoneListFormScreen({ route }: StackScreenProps<'ZoneListForm'>): ReactNode {
   const { t } = useTranslation('manager');
   const { siteId } = route.params;
   const requireOnline = useOnlineAction();
@@ -59,13 +56,12 @@ export function ZoneListFormScreen({
   }
 
   const validationMessage = getValidationMessage();
-  const { disableGuard } = useDiscardGuard(drafts.length > 0);
+  const { closeForm } = useDiscardGuard(drafts.length > 0);
   const submission = useFormSubmission(form, async () => {
     if (validationMessage) return;
     const zones = drafts.map(({ zoneId, name, type }) => ({ zoneId, name, type }));
     await createZones.mutateAsync({ siteId, zones });
-    disableGuard();
-    navigation.goBack();
+    closeForm();
     showToast(t('zones.list.added', { count: zones.length }));
   });
 
@@ -106,10 +102,9 @@ export function ZoneListFormScreen({
           {form.formState.isSubmitted && validationMessage !== null && (
             <Notice message={validationMessage} />
           )}
-          <FailureNotice error={submission.error} />
-          <Button
+          <SubmitButton
             label={t('zones.list.submit', { count: drafts.length })}
-            isLoading={submission.isSubmitting}
+            submission={submission}
             {...requireOnline(submission.submitForm)}
           />
         </>
