@@ -1,9 +1,9 @@
+import { getDeviceTimeZone } from '@tidystamp/client';
 import { formatDateTime, formatTime, getLocalDate } from '@tidystamp/domain';
 import { Notice, useLanguage } from '@tidystamp/ui';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getDeviceTimeZone } from '../device/deviceTimeZone';
 import { useOldestDataTime } from '../hooks/useConnection';
 
 export function OfflineBanner(): ReactNode {

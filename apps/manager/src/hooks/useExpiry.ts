@@ -1,6 +1,6 @@
+import { getDeviceTimeZone } from '@tidystamp/client';
 import { formatLocalDate, getLocalDate } from '@tidystamp/domain';
 import { useCurrentTime, useLanguage } from '@tidystamp/ui';
-import { getDeviceTimeZone } from '../device/deviceTimeZone';
 
 interface Expiry {
   isExpired: boolean;

@@ -1,4 +1,4 @@
-import { getDeviceTimeZone } from '../device/deviceTimeZone';
+import { getDeviceTimeZone } from '@tidystamp/client';
 import { useSitesIncludingArchived } from './useRecords';
 
 interface SiteSummary {

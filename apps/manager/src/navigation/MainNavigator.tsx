@@ -1,55 +1,62 @@
-import { usePalette } from '@tidystamp/ui';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { usePushTokenRegistration } from '../hooks/usePushToken';
-import { DrawerContent } from './DrawerContent';
-import { Drawer, Stack } from './navigators';
-import { accountRoutes } from './routes/accountRoutes';
-import { issueRoutes } from './routes/issueRoutes';
-import { reportRoutes } from './routes/reportRoutes';
-import { scheduleRoutes } from './routes/scheduleRoutes';
-import { siteRoutes } from './routes/siteRoutes';
-import { teamRoutes } from './routes/teamRoutes';
-import { usePushTapNavigation } from './usePushTapNavigation';
+import { IssueDetailScreen } from '../screens/issues/IssueDetailScreen';
+import { PhotoViewerScreen } from '../screens/issues/viewer/PhotoViewerScreen';
+import { ZoneIssuesScreen } from '../screens/issues/ZoneIssuesScreen';
+import { PrintLabelsScreen } from '../screens/labels/PrintLabelsScreen';
+import { MemberScansScreen } from '../screens/log/MemberScansScreen';
+import { ClosedDatesScreen } from '../screens/schedules/ClosedDatesScreen';
+import { ScheduleFormScreen } from '../screens/schedules/ScheduleFormScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { PasswordFormScreen } from '../screens/settings/PasswordFormScreen';
+import { ProfileFormScreen } from '../screens/settings/ProfileFormScreen';
+import { SiteDetailScreen } from '../screens/sites/SiteDetailScreen';
+import { SiteFormScreen } from '../screens/sites/SiteFormScreen';
+import { SupervisorFormScreen } from '../screens/supervisors/SupervisorFormScreen';
+import { SupervisorsScreen } from '../screens/supervisors/SupervisorsScreen';
+import { WriteNfcTagScreen } from '../screens/tags/WriteNfcTagScreen';
+import { MemberDetailScreen } from '../screens/team/MemberDetailScreen';
+import { MemberFormScreen } from '../screens/team/MemberFormScreen';
+import { ZoneDetailScreen } from '../screens/zones/ZoneDetailScreen';
+import { ZoneFormScreen } from '../screens/zones/ZoneFormScreen';
+import { ZoneListFormScreen } from '../screens/zones/ZoneListFormScreen';
+import { DrawerNavigator } from './DrawerNavigator';
+import type { StackParams } from './routeParams';
 
-const MAX_DRAWER_WIDTH = 304;
-
-function DrawerNavigator(): ReactNode {
-  const palette = usePalette();
-  const { width } = useWindowDimensions();
-  usePushTokenRegistration();
-  usePushTapNavigation();
-
-  return (
-    <Drawer.Navigator
-      drawerContent={(props) => <DrawerContent {...props} />}
-      screenOptions={{
-        headerShown: false,
-        drawerType: 'front',
-        drawerStyle: { width: Math.min(MAX_DRAWER_WIDTH, width * 0.85) },
-        overlayColor: palette.backdrop,
-      }}
-    >
-      {siteRoutes.drawer}
-      {scheduleRoutes.drawer}
-      {issueRoutes.drawer}
-      {teamRoutes.drawer}
-      {reportRoutes.drawer}
-      {accountRoutes.drawer}
-    </Drawer.Navigator>
-  );
-}
+const Stack = createNativeStackNavigator<StackParams>();
 
 export function MainNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Main" component={DrawerNavigator} />
-      {siteRoutes.stack}
-      {scheduleRoutes.stack}
-      {issueRoutes.stack}
-      {teamRoutes.stack}
-      {reportRoutes.stack}
-      {accountRoutes.stack}
+      <Stack.Screen name="SiteDetail" component={SiteDetailScreen} />
+      <Stack.Screen name="ZoneDetail" component={ZoneDetailScreen} />
+      <Stack.Screen name="PrintLabels" component={PrintLabelsScreen} />
+      <Stack.Screen name="ZoneIssues" component={ZoneIssuesScreen} />
+      <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
+      <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
+      <Stack.Screen name="MemberScans" component={MemberScansScreen} />
+      <Stack.Screen name="Supervisors" component={SupervisorsScreen} />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        // The iOS back gesture would take the swipe to the previous photo.
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
+      {/* Not native modals: on iOS those would cover the sheets, dialogs and toasts. */}
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="SiteForm" component={SiteFormScreen} />
+        <Stack.Screen name="ClosedDates" component={ClosedDatesScreen} />
+        <Stack.Screen name="ZoneForm" component={ZoneFormScreen} />
+        <Stack.Screen name="ZoneListForm" component={ZoneListFormScreen} />
+        <Stack.Screen name="WriteNfcTag" component={WriteNfcTagScreen} />
+        <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
+        <Stack.Screen name="MemberForm" component={MemberFormScreen} />
+        <Stack.Screen name="SupervisorForm" component={SupervisorFormScreen} />
+        <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+        <Stack.Screen name="PasswordForm" component={PasswordFormScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

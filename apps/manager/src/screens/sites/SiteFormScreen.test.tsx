@@ -4,7 +4,7 @@ import { fillField, pressButton } from '../../testSupport/userActions';
 import { SiteFormScreen } from './SiteFormScreen';
 import { site } from './testSupport/siteRecords';
 
-jest.mock('../../device/deviceTimeZone', () => ({ getDeviceTimeZone: () => 'Asia/Calcutta' }));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/Calcutta' }] }));
 
 function renderEditForm(options) {
   return renderScreen(SiteFormScreen, {

@@ -1,3 +1,4 @@
+import { getDeviceTimeZone } from '@tidystamp/client';
 import { requestSchemas, type Site } from '@tidystamp/domain';
 import {
   Button,
@@ -13,7 +14,6 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/FormScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
-import { getDeviceTimeZone } from '../../device/deviceTimeZone';
 import { useCallable } from '../../hooks/useCallable';
 import { useSites } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigation/routeParams';

@@ -4,7 +4,7 @@ import { fillField, pressButton } from '../../testSupport/userActions';
 import { SupervisorFormScreen } from './SupervisorFormScreen';
 import { SupervisorsScreen } from './SupervisorsScreen';
 
-jest.mock('../../device/deviceTimeZone', () => ({ getDeviceTimeZone: () => 'UTC' }));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'UTC' }] }));
 
 const sam = {
   id: 'sam',

@@ -3,7 +3,7 @@ import { renderScreen } from '../../testSupport/renderScreen';
 import { pressButton } from '../../testSupport/userActions';
 import { MemberDetailScreen } from './MemberDetailScreen';
 
-jest.mock('../../device/deviceTimeZone', () => ({ getDeviceTimeZone: () => 'UTC' }));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'UTC' }] }));
 
 const INVITE_URL = 'https://example.com/invite?lang=es#member=abc';
 

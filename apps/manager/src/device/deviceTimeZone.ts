@@ -1,1 +1,0 @@
-export { getDeviceTimeZone } from '@tidystamp/client';
