@@ -1,19 +1,18 @@
-import { Column, IconTile, Row, spacing, Text } from '@tidystamp/ui';
-import type { LucideIcon } from 'lucide-react-native';
+import { Column, Row, spacing, Text } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 
 interface CardHeaderProps {
-  icon: LucideIcon;
+  leading: ReactNode;
   title: string;
   subtitle: string;
   /** Beside a short title, and under a long one. */
   badge: ReactNode;
 }
 
-export function CardHeader({ icon, title, subtitle, badge }: CardHeaderProps): ReactNode {
+export function CardHeader({ leading, title, subtitle, badge }: CardHeaderProps): ReactNode {
   return (
     <Row gap="md">
-      <IconTile icon={icon} />
+      {leading}
       <Column grow>
         <Row wrap justify="space-between" style={{ columnGap: spacing.sm, rowGap: 2 }}>
           <Text variant="strong">{title}</Text>

@@ -1,4 +1,6 @@
+import { isScanMethod } from '@tidystamp/domain';
+
 /** A rejected scan keeps whatever method its client sent. */
 export function formatScanMethod(method: string): string {
-  return method === 'qr' || method === 'nfc' ? method.toUpperCase() : method;
+  return isScanMethod(method) ? method.toUpperCase() : method;
 }

@@ -1,6 +1,7 @@
 import type { User } from '@tidystamp/domain';
-import { FirebaseError, type FirebaseApp } from 'firebase/app';
+import type { FirebaseApp } from 'firebase/app';
 import { doc, getFirestore, updateDoc, type DocumentData } from 'firebase/firestore';
+import { sendWithTimeout } from './requestTimeout';
 
 const WRITE_TIMEOUT_MS = 10_000;
 
@@ -9,18 +10,8 @@ export type ProfileChanges = Partial<
   Pick<User, 'name' | 'language' | 'pushEnabled' | 'alertsReadAt'>
 >;
 
-/** `updateDoc` stays pending for as long as the server is unreachable. */
 function updateWithTimeout(app: FirebaseApp, path: string, changes: DocumentData): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
-      reject(
-        new FirebaseError('deadline-exceeded', `Update of ${path} exceeded ${WRITE_TIMEOUT_MS} ms`),
-      );
-    }, WRITE_TIMEOUT_MS);
-    updateDoc(doc(getFirestore(app), path), changes)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  return sendWithTimeout(() => updateDoc(doc(getFirestore(app), path), changes), WRITE_TIMEOUT_MS);
 }
 
 export function updateProfile(

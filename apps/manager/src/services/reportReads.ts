@@ -16,9 +16,7 @@ import {
 } from '@tidystamp/domain/reports';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { max } from 'date-fns/max';
-import { TimeoutError } from 'es-toolkit/error';
 import { pick } from 'es-toolkit/object';
-import { withTimeout } from 'es-toolkit/promise';
 import { FirebaseError, type FirebaseApp } from 'firebase/app';
 // The lite SDK has no cache: it never answers without the server, and it retains no page.
 import {
@@ -36,6 +34,7 @@ import {
   type Query,
   type QueryConstraint,
 } from 'firebase/firestore/lite';
+import { sendWithTimeout } from './requestTimeout';
 
 export const REPORT_PAGE_SIZE = 1_000;
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -53,10 +52,9 @@ type PageCallback = (recordCount: number) => Promise<void>;
 /** The lite SDK has no timeout, and gives a failed connection the code `unknown`. */
 async function sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
   try {
-    return await withTimeout(request, REQUEST_TIMEOUT_MS);
+    return await sendWithTimeout(request, REQUEST_TIMEOUT_MS);
   } catch (error) {
-    const isUnreachable =
-      error instanceof TimeoutError || (error instanceof FirebaseError && error.code === 'unknown');
+    const isUnreachable = error instanceof FirebaseError && error.code === 'unknown';
     throw isUnreachable ? new FirebaseError('unavailable', error.message) : error;
   }
 }

@@ -18,7 +18,7 @@ import {
 import { combineSubscriptions, mapSubscription, type Subscription } from './subscription';
 
 /** Firestore's limit for the values of `in` and `array-contains-any`. */
-const MAX_FILTER_VALUES = 30;
+export const MAX_FILTER_VALUES = 30;
 
 export interface DataScope {
   app: FirebaseApp;

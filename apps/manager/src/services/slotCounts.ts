@@ -10,10 +10,7 @@ import { chunk, groupBy, sortBy } from 'es-toolkit/array';
 import { sum, sumBy } from 'es-toolkit/math';
 import { startAfter, where, type QueryConstraint } from 'firebase/firestore';
 import { buildRunningWindowConstraints } from './currentSlots';
-import { countRecords, fetchRecords, type DataScope } from './scopedQueries';
-
-/** As many as one `in` filter takes. */
-const SITES_PER_GROUP = 30;
+import { countRecords, fetchRecords, MAX_FILTER_VALUES, type DataScope } from './scopedQueries';
 
 export interface SlotCounts {
   doneCount: number;
@@ -35,7 +32,7 @@ export function groupSitesByDate(sites: Site[], now: Date): SiteGroup[] {
     getLocalDate(now, site.timeZone),
   );
   return Object.entries(sitesByDate).flatMap(([today, dateSites]) =>
-    chunk(dateSites, SITES_PER_GROUP).map((groupSites) => ({ sites: groupSites, today })),
+    chunk(dateSites, MAX_FILTER_VALUES).map((groupSites) => ({ sites: groupSites, today })),
   );
 }
 

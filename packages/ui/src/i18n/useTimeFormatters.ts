@@ -7,6 +7,12 @@ interface TimeFormatters {
   formatTimeAgo: (instant: Date, now: Date) => string;
   /** "Today", "Yesterday", "Tomorrow", "Mon, Jan 4", or "Dec 30, 2026" in another year. */
   formatDayLabel: (localDate: LocalDate, today: LocalDate) => string;
+  /** "Jan 4", or "Dec 30, 2026" in another year. */
+  formatShortDate: (localDate: LocalDate, today: LocalDate) => string;
+}
+
+function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
 }
 
 export function useTimeFormatters(): TimeFormatters {
@@ -26,10 +32,15 @@ export function useTimeFormatters(): TimeFormatters {
     if (localDate === today) return t('time.today');
     if (localDate === addLocalDays(today, -1)) return t('time.yesterday');
     if (localDate === addLocalDays(today, 1)) return t('time.tomorrow');
-    const style = localDate.startsWith(today.slice(0, 4)) ? 'weekdayShortMonthDay' : 'monthDayYear';
+    const style = isSameYear(localDate, today) ? 'weekdayShortMonthDay' : 'monthDayYear';
     const label = formatLocalDate(localDate, style, language);
     return label.charAt(0).toUpperCase() + label.slice(1);
   }
 
-  return { formatTimeAgo, formatDayLabel };
+  function formatShortDate(localDate: LocalDate, today: LocalDate): string {
+    const style = isSameYear(localDate, today) ? 'monthDay' : 'monthDayYear';
+    return formatLocalDate(localDate, style, language);
+  }
+
+  return { formatTimeAgo, formatDayLabel, formatShortDate };
 }

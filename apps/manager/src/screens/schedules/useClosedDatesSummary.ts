@@ -1,5 +1,5 @@
-import { formatLocalDate, getLocalDate, type SiteCalendar } from '@tidystamp/domain';
-import { useCurrentTime, useLanguage } from '@tidystamp/ui';
+import { getLocalDate, type SiteCalendar } from '@tidystamp/domain';
+import { useCurrentTime, useTimeFormatters } from '@tidystamp/ui';
 
 interface ClosedDatesSummary {
   count: number;
@@ -9,14 +9,11 @@ interface ClosedDatesSummary {
 
 /** The closed dates from the site's today on. */
 export function useClosedDatesSummary({ closedDates, timeZone }: SiteCalendar): ClosedDatesSummary {
-  const language = useLanguage();
+  const { formatShortDate } = useTimeFormatters();
   const today = getLocalDate(useCurrentTime(), timeZone);
-  const currentYear = today.slice(0, 4);
   const labels = closedDates
     .filter((date) => date >= today)
     .sort()
-    .map((date) =>
-      formatLocalDate(date, date.startsWith(currentYear) ? 'monthDay' : 'monthDayYear', language),
-    );
+    .map((date) => formatShortDate(date, today));
   return { count: labels.length, dates: labels.join(' · ') };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatLocalDate, type LocalDate, type Site } from '@tidystamp/domain';
-import { Card, ProgressBar, StatusBadge, useLanguage, type Tone } from '@tidystamp/ui';
+import { Card, IconTile, ProgressBar, StatusBadge, useLanguage, type Tone } from '@tidystamp/ui';
 import type { LucideIcon } from 'lucide-react-native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -66,7 +66,7 @@ export const SiteCard = memo(function SiteCard({ site, today }: SiteCardProps): 
   return (
     <Card onPress={() => navigation.navigate('SiteDetail', { siteId: site.id })}>
       <CardHeader
-        icon={Building2}
+        leading={<IconTile icon={Building2} />}
         title={site.name}
         subtitle={counts ? formatCounts(counts) : fallbackText}
         badge={counts && renderBadge(counts)}

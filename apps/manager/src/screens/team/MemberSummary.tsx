@@ -1,11 +1,12 @@
 import type { Member, MemberStatus } from '@tidystamp/domain';
-import { Avatar, Column, Row, spacing, StatusBadge, Text, type Tone } from '@tidystamp/ui';
+import { Avatar, StatusBadge, type Tone } from '@tidystamp/ui';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CardHeader } from '../../components/CardHeader';
 
 const STATUS_BADGES: Record<MemberStatus, { icon: LucideIcon; tone: Tone }> = {
   invited: { icon: Clock, tone: 'due' },
@@ -23,15 +24,11 @@ export function MemberSummary({ member, caption, avatarSize }: MemberSummaryProp
   const { t } = useTranslation('manager');
   const { name, status } = member;
   return (
-    <Row gap="md">
-      <Avatar name={name} size={avatarSize} />
-      <Column grow>
-        <Row wrap justify="space-between" style={{ columnGap: spacing.sm, rowGap: 2 }}>
-          <Text variant="strong">{name}</Text>
-          <StatusBadge {...STATUS_BADGES[status]} label={t(`team.statuses.${status}`)} />
-        </Row>
-        <Text variant="caption">{caption}</Text>
-      </Column>
-    </Row>
+    <CardHeader
+      leading={<Avatar name={name} size={avatarSize} />}
+      title={name}
+      subtitle={caption}
+      badge={<StatusBadge {...STATUS_BADGES[status]} label={t(`team.statuses.${status}`)} />}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getFirstName, type Zone } from '@tidystamp/domain';
-import { Card, StatusBadge, useTimeFormatters, ZONE_TYPE_ICONS } from '@tidystamp/ui';
+import { Card, IconTile, StatusBadge, useTimeFormatters, ZONE_TYPE_ICONS } from '@tidystamp/ui';
 import Nfc from 'lucide-react-native/icons/nfc';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
@@ -32,7 +32,7 @@ export function ZoneCard({ zone, slots, now }: ZoneCardProps): ReactNode {
       onPress={() => navigation.navigate('ZoneDetail', { siteId: zone.siteId, zoneId: zone.id })}
     >
       <CardHeader
-        icon={ZONE_TYPE_ICONS[zone.type]}
+        leading={<IconTile icon={ZONE_TYPE_ICONS[zone.type]} />}
         title={zone.name}
         subtitle={lastCleaned}
         badge={

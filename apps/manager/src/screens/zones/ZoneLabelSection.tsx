@@ -1,11 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  buildTagUri,
-  formatLocalDate,
-  getLocalDate,
-  type Site,
-  type Zone,
-} from '@tidystamp/domain';
+import { buildTagUri, getLocalDate, type Site, type Zone } from '@tidystamp/domain';
 import {
   Button,
   Card,
@@ -14,7 +8,7 @@ import {
   spacing,
   StatusBadge,
   Text,
-  useLanguage,
+  useTimeFormatters,
 } from '@tidystamp/ui';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Printer from 'lucide-react-native/icons/printer';
@@ -38,7 +32,7 @@ interface ZoneLabelSectionProps {
 /** The zone's QR code, with the actions that put it on a label or an NFC tag. */
 export function ZoneLabelSection({ site, zone, now }: ZoneLabelSectionProps): ReactNode {
   const { t } = useTranslation('manager');
-  const language = useLanguage();
+  const { formatShortDate } = useTimeFormatters();
   const navigation = useNavigation();
   const { isManager } = useAccount();
   const requireOnline = useOnlineAction();
@@ -48,8 +42,7 @@ export function ZoneLabelSection({ site, zone, now }: ZoneLabelSectionProps): Re
 
   function formatWriteDate(writtenAt: Date): string {
     const writeDate = getLocalDate(writtenAt, site.timeZone);
-    const isThisYear = writeDate.startsWith(getLocalDate(now, site.timeZone).slice(0, 4));
-    return formatLocalDate(writeDate, isThisYear ? 'monthDay' : 'monthDayYear', language);
+    return formatShortDate(writeDate, getLocalDate(now, site.timeZone));
   }
 
   return (
