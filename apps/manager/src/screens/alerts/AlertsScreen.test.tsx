@@ -1,16 +1,16 @@
 import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { updateProfile } from '../../services/profile';
+import { newYorkSite } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
-import { pressControl } from '../../testSupport/pressControl';
-import { site } from '../../testSupport/scheduleRecords';
+import { pressButton, pressControl } from '../../testSupport/userActions';
 import { AlertsScreen } from './AlertsScreen';
 
 jest.mock('../../services/profile');
 
 const missedSlot = {
   id: 'noon',
-  siteId: site.id,
+  siteId: newYorkSite.id,
   zoneId: 'lobby',
   zoneName: 'Lobby',
   dueStart: new Date('2027-01-08T12:00-05:00'),
@@ -23,7 +23,7 @@ function renderAlerts({ user, params, ...records } = {}) {
   return renderScreen(AlertsScreen, {
     user,
     params,
-    records: { sites: [site], slots: [missedSlot], ...records },
+    records: { sites: [newYorkSite], slots: [missedSlot], ...records },
     deviceAdapters: { notifications: { getPermission: async () => 'blocked' } },
   });
 }
@@ -57,7 +57,10 @@ test('leaves alerts unread while the app is in the background', async () => {
 });
 
 test('leaves alerts unread while the filter is on another site', async () => {
-  renderAlerts({ params: { siteId: 'harbor' }, sites: [site, { ...site, id: 'harbor' }] });
+  renderAlerts({
+    params: { siteId: 'harbor' },
+    sites: [newYorkSite, { ...newYorkSite, id: 'harbor' }],
+  });
 
   await waitUntilLoaded();
 
@@ -65,7 +68,7 @@ test('leaves alerts unread while the filter is on another site', async () => {
 });
 
 test('a supervisor cannot acknowledge', async () => {
-  renderAlerts({ user: { role: 'supervisor', siteIds: [site.id] } });
+  renderAlerts({ user: { role: 'supervisor', siteIds: [newYorkSite.id] } });
 
   await waitUntilLoaded();
 
@@ -73,11 +76,11 @@ test('a supervisor cannot acknowledge', async () => {
 });
 
 test("a deleted site's alert is labelled and can still be acknowledged", async () => {
-  const { callFunction } = renderAlerts({ sites: [{ ...site, archived: true }] });
+  const { callFunction } = renderAlerts({ sites: [{ ...newYorkSite, archived: true }] });
   await screen.findByText('Gym North (deleted)');
 
-  await pressControl('button', /^Acknowledge Lobby/);
-  await pressControl('button', 'Mark as acknowledged');
+  await pressButton(/^Acknowledge Lobby/);
+  await pressButton('Mark as acknowledged');
 
   expect(callFunction).toHaveBeenCalledWith('acknowledgeAlerts', {
     slotIds: ['noon'],
@@ -87,10 +90,10 @@ test("a deleted site's alert is labelled and can still be acknowledged", async (
 
 test('a failed acknowledgement keeps the chosen reason', async () => {
   renderAlerts().callFunction.mockRejectedValue({ code: 'functions/internal' });
-  await pressControl('button', /^Acknowledge Lobby/);
+  await pressButton(/^Acknowledge Lobby/);
   await pressControl('radio', 'No access');
 
-  await pressControl('button', 'Mark as acknowledged');
+  await pressButton('Mark as acknowledged');
 
   expect(await screen.findByText(/We can't reach Tidystamp/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'No access' })).toBeChecked();

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../testSupport/renderScreen';
+import { pressButton } from '../../testSupport/userActions';
 import { PrintLabelsScreen } from './PrintLabelsScreen';
 
 const zones = ['Attic', 'Kitchen', 'Lobby'].map((name) => ({
@@ -21,10 +22,6 @@ function renderPrintLabels() {
     deviceAdapters: { documents },
   });
   return documents;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('prints every active zone by default', async () => {

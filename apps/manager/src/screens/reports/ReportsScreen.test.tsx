@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { countRangeDays } from '@tidystamp/domain';
 import * as reportGeneration from '../../services/reportGeneration';
 import * as reportPreview from '../../services/reportPreview';
 import { renderScreen } from '../../testSupport/renderScreen';
+import { pressButton, pressControl } from '../../testSupport/userActions';
 import { ReportsScreen } from './ReportsScreen';
 
 const deletedSite = { id: 'annex', name: 'Annex', timeZone: 'UTC', archived: true };
@@ -35,14 +36,10 @@ function renderReports(options) {
   return { ...view, jobs, documents };
 }
 
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function startReport(jobs) {
   const jobIndex = jobs.length;
   await screen.findByText('99%');
-  await pressControl('button', 'Create and share');
+  await pressButton('Create and share');
   await waitFor(() => expect(jobs[jobIndex]).toBeDefined());
   return jobs[jobIndex];
 }
@@ -57,7 +54,7 @@ test('starts with a certificate of the first active site for the last 7 days', a
 test('"All sites" leaves out deleted sites', async () => {
   const { jobs } = renderReports();
 
-  await pressControl('button', 'Site: Gym North');
+  await pressButton('Site: Gym North');
   await pressControl('radio', 'All sites');
 
   expect((await startReport(jobs)).sites).toEqual([gym, harbor]);
@@ -90,7 +87,7 @@ test('shares the finished file', async () => {
 test('a canceled report that finishes later is not shared and leaves the next one running', async () => {
   const { jobs, documents } = renderReports();
   const canceledJob = await startReport(jobs);
-  await pressControl('button', 'Cancel');
+  await pressButton('Cancel');
   await startReport(jobs);
 
   await act(async () => canceledJob.resolve(reportFile));

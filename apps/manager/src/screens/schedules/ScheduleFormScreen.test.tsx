@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { buildSchedule, newYorkSite, zones } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
+import { pressButton, pressControl } from '../../testSupport/userActions';
 import { ScheduleFormScreen } from './ScheduleFormScreen';
-import { pressControl } from '../../testSupport/pressControl';
-import { buildSchedule, site, zones } from '../../testSupport/scheduleRecords';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
@@ -12,8 +12,8 @@ const FRIDAY_AFTERNOON = new Date('2027-01-08T14:41-05:00');
 async function renderForm({ schedule, permission = 'granted' } = {}) {
   const notifications = { getPermission: async () => permission, requestPermission: jest.fn() };
   const view = renderScreen(ScheduleFormScreen, {
-    params: { siteId: site.id, scheduleId: schedule?.id },
-    records: { sites: [site], zones, schedules: schedule ? [schedule] : [] },
+    params: { siteId: newYorkSite.id, scheduleId: schedule?.id },
+    records: { sites: [newYorkSite], zones, schedules: schedule ? [schedule] : [] },
     deviceAdapters: { notifications },
   });
   await screen.findByText('Days');
@@ -21,19 +21,19 @@ async function renderForm({ schedule, permission = 'granted' } = {}) {
 }
 
 async function pickTime(fieldName, ...radioNames) {
-  await pressControl('button', fieldName);
+  await pressButton(fieldName);
   for (const radioName of radioNames) await pressControl('radio', radioName);
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 }
 
 async function typeInterval(text) {
-  await pressControl('button', /^Repeat/);
+  await pressButton(/^Repeat/);
   fireEvent.changeText(screen.getByLabelText('Or any number of minutes'), text);
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 }
 
 async function saveSchedule({ callFunction }) {
-  await pressControl('button', 'Save schedule');
+  await pressButton('Save schedule');
   return callFunction.mock.lastCall?.[1];
 }
 
@@ -136,14 +136,14 @@ test('requests the notification permission after the user accepts the reason', a
   await saveSchedule(view);
   expect(view.notifications.requestPermission).not.toHaveBeenCalled();
 
-  await pressControl('button', 'Turn on notifications');
+  await pressButton('Turn on notifications');
 
   expect(view.notifications.requestPermission).toHaveBeenCalled();
 });
 
 test('does not offer notifications again after a later schedule', async () => {
   await saveSchedule(await renderForm({ permission: 'requestable' }));
-  await pressControl('button', 'Not now');
+  await pressButton('Not now');
   screen.unmount();
 
   await saveSchedule(await renderForm({ permission: 'requestable' }));

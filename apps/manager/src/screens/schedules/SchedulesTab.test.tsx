@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { buildSchedule, newYorkSite, zones } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
+import { pressButton } from '../../testSupport/userActions';
 import { SchedulesTab } from './SchedulesTab';
-import { pressControl } from '../../testSupport/pressControl';
-import { buildSchedule, site, zones } from '../../testSupport/scheduleRecords';
 
 function renderTab({ user, closedDates = [], ...records } = {}) {
-  return renderScreen(() => <SchedulesTab site={{ ...site, closedDates }} />, {
+  return renderScreen(() => <SchedulesTab site={{ ...newYorkSite, closedDates }} />, {
     user,
     records: { zones, schedules: [buildSchedule()], ...records },
   });
@@ -20,7 +20,10 @@ test('a site without zones asks for one first', async () => {
 });
 
 test('a supervisor sees the schedule and no control', async () => {
-  renderTab({ user: { role: 'supervisor', siteIds: [site.id] }, closedDates: ['2027-02-01'] });
+  renderTab({
+    user: { role: 'supervisor', siteIds: [newYorkSite.id] },
+    closedDates: ['2027-02-01'],
+  });
 
   expect(await screen.findByText('Mon–Fri, 8 AM–6 PM, every 2 hours, 1 zone')).toBeOnTheScreen();
   expect(screen.queryAllByRole('button')).toEqual([]);
@@ -35,7 +38,7 @@ test("lists the closed dates from the site's today on", async () => {
 test('a schedule without zones cannot be resumed', async () => {
   renderTab({ schedules: [buildSchedule({ zoneIds: [], active: false })] });
 
-  await pressControl('button', 'Schedule options');
+  await pressButton('Schedule options');
 
   expect(screen.getByText('Edit schedule')).toBeOnTheScreen();
   expect(screen.queryByText('Resume')).toBeNull();
@@ -43,19 +46,19 @@ test('a schedule without zones cannot be resumed', async () => {
 
 test('a failed pause is reported', async () => {
   renderTab().callFunction.mockRejectedValue({ code: 'functions/internal' });
-  await pressControl('button', 'Schedule options');
+  await pressButton('Schedule options');
 
-  await pressControl('button', /^Pause/);
+  await pressButton(/^Pause/);
 
   expect(await screen.findByText(/We can't reach Tidystamp/)).toBeOnTheScreen();
 });
 
 test('a cancelled deletion sends nothing', async () => {
   const { callFunction } = renderTab();
-  await pressControl('button', 'Schedule options');
-  await pressControl('button', 'Delete schedule');
+  await pressButton('Schedule options');
+  await pressButton('Delete schedule');
 
-  await pressControl('button', 'Cancel');
+  await pressButton('Cancel');
 
   expect(callFunction).not.toHaveBeenCalled();
 });

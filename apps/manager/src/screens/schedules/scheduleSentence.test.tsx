@@ -1,6 +1,6 @@
 import { createI18n } from '@tidystamp/ui';
 import { managerAreas } from '../../i18n/managerAreas';
-import { buildSchedule } from '../../testSupport/scheduleRecords';
+import { buildSchedule } from '../../testSupport/records';
 import { formatScheduleSentence } from './scheduleSentence';
 
 const nightShift = {

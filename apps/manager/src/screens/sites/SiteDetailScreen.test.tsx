@@ -1,10 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { buildSlot, NOW, site, supervisor, zone } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { pressButton } from '../../testSupport/userActions';
 import { SiteDetailScreen } from './SiteDetailScreen';
-import { buildSlot, NOW, site, supervisor, zone } from './testSupport/siteRecords';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { site } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { fillField, pressButton } from '../../testSupport/userActions';
 import { SiteFormScreen } from './SiteFormScreen';
-import { site } from './testSupport/siteRecords';
 
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/Calcutta' }] }));
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { site, supervisor, zone } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { fillField, pressButton } from '../../testSupport/userActions';
 import { SitesScreen } from './SitesScreen';
-import { site, supervisor, zone } from './testSupport/siteRecords';
 
 const sites = [site, { ...site, id: 'cafe', name: 'Café Olivo', address: '310 Market Street' }];
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
+import { site, zones } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
-import { pressControl } from '../../testSupport/pressControl';
-import { site, zones } from '../../testSupport/scheduleRecords';
+import { pressButton } from '../../testSupport/userActions';
 import { WriteNfcTagScreen } from './WriteNfcTagScreen';
 
 jest.mock('expo-haptics', () => ({
@@ -66,7 +66,7 @@ test('retries a failed record without another write', async () => {
   const callFunction = jest.fn().mockRejectedValueOnce({ code: 'functions/internal' });
   const { nfcWriter } = renderWriter({ results: ['written'], callFunction });
 
-  await pressControl('button', 'Mark as tagged');
+  await pressButton('Mark as tagged');
 
   expect(await screen.findByText('Next: Kitchen')).toBeOnTheScreen();
   expect(callFunction).toHaveBeenCalledTimes(2);

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { buildSlot, NOW, site, supervisor, zone } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { pressButton } from '../../testSupport/userActions';
-import { buildSlot, NOW, site, supervisor, zone } from '../sites/testSupport/siteRecords';
 import { ZoneDetailScreen } from './ZoneDetailScreen';
 
 const ACTION_LABELS = ['Print / Share PDF', 'Write NFC tag', 'Regenerate code', 'More options'];

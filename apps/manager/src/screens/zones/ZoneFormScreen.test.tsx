@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { zone } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { fillField, pressButton } from '../../testSupport/userActions';
-import { zone } from '../sites/testSupport/siteRecords';
 import { ZoneFormScreen } from './ZoneFormScreen';
 
 jest.mock('expo-crypto', () => require('node:crypto'));

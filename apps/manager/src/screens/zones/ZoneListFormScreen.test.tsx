@@ -1,8 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { zone } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { fillField, pressButton } from '../../testSupport/userActions';
-import { zone } from '../sites/testSupport/siteRecords';
 import { ZoneListFormScreen } from './ZoneListFormScreen';
 
 jest.mock('expo-crypto', () => require('node:crypto'));

@@ -11,6 +11,8 @@ export const site = {
   createdAt: new Date('2026-06-01T00:00Z'),
 };
 
+export const newYorkSite = { ...site, timeZone: 'America/New_York' };
+
 export const zone = {
   id: 'lobby',
   siteId: 'gym',
@@ -23,6 +25,30 @@ export const zone = {
   lastScanAt: new Date('2027-01-09T11:30Z'),
   lastScanMemberName: 'Rosa Ortega',
 };
+
+export const zones = ['Kitchen', 'Lobby'].map((name) => ({
+  ...zone,
+  id: name.toLowerCase(),
+  name,
+  tagToken: name.padEnd(22, '0'),
+  tokenVersion: 3,
+}));
+
+export function buildSchedule(overrides = {}) {
+  return {
+    id: 'weekdays',
+    siteId: site.id,
+    zoneIds: ['lobby'],
+    daysOfWeek: [1, 2, 3, 4, 5],
+    windowStart: '08:00',
+    windowEnd: '18:00',
+    endsNextDay: false,
+    intervalMin: 120,
+    graceMin: 10,
+    active: true,
+    ...overrides,
+  };
+}
 
 /** A pending two-hour slot of `zone` on the date of `NOW`. */
 export function buildSlot(startHour, overrides = {}) {
