@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useConfirmation } from '@tidystamp/ui';
+import { useConfirmation, useFailureToast } from '@tidystamp/ui';
 import { useOnlineAction, type OnlineActionProps } from './useConnection';
-import { useFailureToast } from './useFailureToast';
 
 interface DestructiveActionOptions {
   /** The label of the control and of the dialog's confirm button. */

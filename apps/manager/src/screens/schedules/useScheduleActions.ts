@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Schedule } from '@tidystamp/domain';
 import { buildScheduleRequest } from '@tidystamp/domain/schedules';
-import { useToast, type MenuAction } from '@tidystamp/ui';
+import { useFailureToast, useToast, type MenuAction } from '@tidystamp/ui';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { useCallable } from '../../hooks/useCallable';
 import { useOnlineAction } from '../../hooks/useConnection';
 import { useDestructiveAction } from '../../hooks/useDestructiveAction';
-import { useFailureToast } from '../../hooks/useFailureToast';
 
 interface ScheduleActions {
   editAction: MenuAction;

@@ -8,6 +8,7 @@ import {
   spacing,
   SwitchRow,
   useDisclosure,
+  useFailureToast,
 } from '@tidystamp/ui';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -17,7 +18,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/ActionRow';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOffline, useOnlineAction } from '../../hooks/useConnection';
-import { useFailureToast } from '../../hooks/useFailureToast';
 import { useUpdateProfile } from '../../hooks/useProfile';
 import { useNotificationPermission } from '../../hooks/usePushPermission';
 import type { ProfileChanges } from '../../services/profile';

@@ -2,6 +2,7 @@ import {
   Avatar,
   Button,
   Card,
+  HelpLinks,
   RowContent,
   RowGroup,
   ScrollContent,
@@ -23,13 +24,12 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useOrganization } from '../../hooks/useRecords';
 import { useSignOut } from '../../hooks/useSession';
 import type { DrawerEntryProps } from '../../navigation/routeParams';
-import { HelpSection } from './HelpSection';
 import { PreferencesSection } from './PreferencesSection';
 
 export function SettingsScreen({ navigation }: DrawerEntryProps<'Settings'>): ReactNode {
   const { t } = useTranslation('manager');
   const { user, isManager } = useAccount();
-  const { version } = useDependencies().buildInfo;
+  const { buildInfo } = useDependencies();
   const organization = useOrganization().data;
   const requireOnline = useOnlineAction();
   const requestConfirmation = useConfirmation();
@@ -87,7 +87,12 @@ export function SettingsScreen({ navigation }: DrawerEntryProps<'Settings'>): Re
             {...requireOnline(() => navigation.navigate('DeleteAccount'))}
           />
         </RowGroup>
-        <HelpSection />
+        <HelpLinks
+          heading={<SectionTitle title={t('settings.help')} />}
+          urls={buildInfo}
+          supportTitle={t('settings.support')}
+          privacyTitle={t('settings.privacy')}
+        />
         <Button
           variant="secondary"
           icon={LogOut}
@@ -95,7 +100,7 @@ export function SettingsScreen({ navigation }: DrawerEntryProps<'Settings'>): Re
           onPress={confirmSignOut}
         />
         <Text variant="caption" align="center">
-          {t('settings.version', { version })}
+          {t('settings.version', { version: buildInfo.version })}
         </Text>
       </ScrollContent>
     </ManagerScreen>

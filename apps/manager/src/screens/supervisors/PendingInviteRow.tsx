@@ -1,5 +1,5 @@
 import type { PendingSupervisorInvite, Site } from '@tidystamp/domain';
-import { ActionSheet, Text, useDisclosure, useToast } from '@tidystamp/ui';
+import { ActionSheet, Text, useDisclosure, useFailureToast, useToast } from '@tidystamp/ui';
 import Clock from 'lucide-react-native/icons/clock';
 import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
@@ -10,7 +10,6 @@ import { ActionRow } from '../../components/ActionRow';
 import { useOnlineAction } from '../../hooks/useConnection';
 import { useDestructiveAction } from '../../hooks/useDestructiveAction';
 import { useExpiry } from '../../hooks/useExpiry';
-import { useFailureToast } from '../../hooks/useFailureToast';
 import { useInviteMutation } from '../../hooks/useSupervisors';
 import { SiteNames } from './SiteNames';
 

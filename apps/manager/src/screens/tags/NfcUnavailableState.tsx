@@ -1,12 +1,11 @@
 import { buildTagUri, type Site, type Zone } from '@tidystamp/domain';
-import { Button, FailureNotice } from '@tidystamp/ui';
+import { Button, FailureNotice, useFailureToast } from '@tidystamp/ui';
 import Printer from 'lucide-react-native/icons/printer';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QrCode } from '../../components/QrCode';
 import { useDependencies } from '../../hooks/useDependencies';
-import { useFailureToast } from '../../hooks/useFailureToast';
 import { useShareLabels } from '../../hooks/useLabels';
 import { TagScreenLayout } from './TagScreenLayout';
 
