@@ -6,11 +6,11 @@ import {
 } from '@tidystamp/client';
 import { AppShell, createI18n } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
+import { useOpenedInvite } from './hooks/account/useOpenedInvite';
+import { useAuthAccount, useAuthSubscription } from './hooks/account/useSession';
+import { usePushTokenRelease } from './hooks/device/usePushToken';
+import { useSharedFileCleanup } from './hooks/documents/useSharedFileCleanup';
 import { DependenciesContext, type Dependencies } from './hooks/useDependencies';
-import { useOpenedInvite } from './hooks/useOpenedInvite';
-import { usePushTokenRelease } from './hooks/usePushToken';
-import { useAuthAccount, useAuthSubscription } from './hooks/useSession';
-import { useSharedFileCleanup } from './hooks/useSharedFileCleanup';
 import { managerAreas } from './i18n/managerAreas';
 import { JoinNavigator } from './navigation/JoinNavigator';
 import { SignedInRoot } from './navigation/SignedInRoot';

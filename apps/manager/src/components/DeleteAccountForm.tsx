@@ -9,7 +9,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
-import { useDeleteAccount } from '../hooks/useAccountDeletion';
+import { useDeleteAccount } from '../hooks/account/useAccountDeletion';
 import { useOnlineAction } from '../hooks/useConnection';
 import { SubmitButton } from './SubmitButton';
 

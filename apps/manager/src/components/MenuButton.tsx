@@ -3,7 +3,7 @@ import { IconButton } from '@tidystamp/ui';
 import Menu from 'lucide-react-native/icons/menu';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnreadAlertCount } from '../hooks/useAlerts';
+import { useUnreadAlertCount } from '../hooks/resources/useAlerts';
 
 export function MenuButton(): ReactNode {
   const { t } = useTranslation('manager');

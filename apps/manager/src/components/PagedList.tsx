@@ -1,7 +1,7 @@
 import { List, type ListProps } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
-import type { PagedLiveQuery } from '../hooks/usePagedLiveQuery';
-import { useRetryFailedQueries } from '../hooks/useRefetch';
+import type { PagedLiveQuery } from '../hooks/queries/usePagedLiveQuery';
+import { useRetryFailedQueries } from '../hooks/queries/useRetryFailedQueries';
 import { NextPageFooter } from './NextPageFooter';
 
 interface PagedListProps<Row> extends ListProps<Row> {

@@ -10,8 +10,8 @@ import {
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRetryFailedQueries } from '../hooks/queries/useRetryFailedQueries';
 import { useIsOffline } from '../hooks/useConnection';
-import { useRetryFailedQueries } from '../hooks/useRefetch';
 
 interface QueryFallbackProps extends SkeletonProps {
   queries: Pick<UseQueryResult, 'failureReason'>[];

@@ -24,9 +24,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAccount } from '../hooks/useAccount';
-import { useUnreadAlertCount } from '../hooks/useAlerts';
-import { useOrganization } from '../hooks/useRecords';
+import { useAccount } from '../hooks/account/useAccount';
+import { useUnreadAlertCount } from '../hooks/resources/useAlerts';
+import { useOrganization } from '../hooks/resources/useRecords';
 import type { DrawerParams } from './routeParams';
 
 const ENTRY_ICONS: Record<keyof DrawerParams, LucideIcon> = {

@@ -2,7 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { usePalette } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { usePushTokenRegistration } from '../hooks/usePushToken';
+import { usePushTokenRegistration } from '../hooks/device/usePushToken';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { IssuesScreen } from '../screens/issues/IssuesScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';

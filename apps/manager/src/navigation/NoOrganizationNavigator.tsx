@@ -1,6 +1,6 @@
 import { NavigationRoot } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
-import { useRemovalClaim } from '../hooks/useSession';
+import { useRemovalClaim } from '../hooks/account/useSession';
 import { AccessRemovedScreen } from '../screens/auth/AccessRemovedScreen';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { CreateOrganizationScreen } from '../screens/auth/CreateOrganizationScreen';

@@ -1,11 +1,11 @@
 import { NavigationRoot, useToast } from '@tidystamp/ui';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UserContext } from '../hooks/useAccount';
-import { useRecordBeforeDeletion } from '../hooks/useAccountDeletion';
-import { useCacheScope } from '../hooks/useCacheScope';
-import { useFirestoreReconnection } from '../hooks/useFirestoreReconnection';
-import { useUserRecord } from '../hooks/useUserRecord';
+import { UserContext } from '../hooks/account/useAccount';
+import { useRecordBeforeDeletion } from '../hooks/account/useAccountDeletion';
+import { useCacheScope } from '../hooks/account/useCacheScope';
+import { useUserRecord } from '../hooks/account/useUserRecord';
+import { useFirestoreReconnection } from '../hooks/queries/useFirestoreReconnection';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { ResumeDeletionScreen } from '../screens/auth/ResumeDeletionScreen';
 import { MainNavigator } from './MainNavigator';

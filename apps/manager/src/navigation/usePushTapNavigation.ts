@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { idField, optionalIdField } from '@tidystamp/domain';
 import { useEffect, useState } from 'react';
 import { object, string, type InferType } from 'yup';
+import { useSitesIncludingArchived } from '../hooks/resources/useRecords';
 import { useDependencies } from '../hooks/useDependencies';
-import { useSitesIncludingArchived } from '../hooks/useRecords';
 import type { StackScreenProps } from './routeParams';
 
 const pushDataSchema = object({

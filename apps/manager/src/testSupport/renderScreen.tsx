@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createI18n, NavigationRoot } from '@tidystamp/ui';
 import { renderWithUi } from '@tidystamp/ui/testSupport/renderWithUi';
-import { UserContext } from '../hooks/useAccount';
+import { UserContext } from '../hooks/account/useAccount';
 import { DependenciesContext } from '../hooks/useDependencies';
 import { managerAreas } from '../i18n/managerAreas';
 import * as scopedQueries from '../services/scopedQueries';

@@ -11,7 +11,7 @@ import {
 } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenAlertSnapshot } from '../../hooks/useAlerts';
+import { useOpenAlertSnapshot } from '../../hooks/resources/useAlerts';
 import { AcknowledgeForm } from './AcknowledgeForm';
 
 interface AcknowledgeAllSheetProps extends DisclosureProps {

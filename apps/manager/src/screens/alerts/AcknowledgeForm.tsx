@@ -13,7 +13,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useAcknowledgeAlerts, type AcknowledgeTarget } from '../../hooks/useAlerts';
+import { useAcknowledgeAlerts, type AcknowledgeTarget } from '../../hooks/resources/useAlerts';
 import { useOnlineAction } from '../../hooks/useConnection';
 
 interface AcknowledgeFormProps {

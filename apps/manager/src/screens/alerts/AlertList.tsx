@@ -2,7 +2,7 @@ import type { Site, Slot } from '@tidystamp/domain';
 import { SectionTitle, useCurrentTime, useTimeFormatters } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { PagedList } from '../../components/PagedList';
-import type { PagedLiveQuery } from '../../hooks/usePagedLiveQuery';
+import type { PagedLiveQuery } from '../../hooks/queries/usePagedLiveQuery';
 import { AlertCard } from './AlertCard';
 import { buildAlertRows, type Alert } from './alertRows';
 

@@ -4,8 +4,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
-import { useNotificationPermission } from '../../hooks/usePushPermission';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useNotificationPermission } from '../../hooks/device/useNotificationPermission';
 import type { AlertStatus } from '../../services/alerts';
 
 interface AlertsEmptyStateProps {

@@ -15,7 +15,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAlertSlot } from '../../hooks/useAlerts';
+import { useAlertSlot } from '../../hooks/resources/useAlerts';
 import { useIsOffline } from '../../hooks/useConnection';
 import { AcknowledgeControl } from './AcknowledgeControl';
 import { AcknowledgeSheet } from './AcknowledgeSheet';

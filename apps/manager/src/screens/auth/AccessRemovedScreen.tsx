@@ -2,7 +2,7 @@ import { Button, Notice } from '@tidystamp/ui';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAuthAccount } from '../../hooks/useSession';
+import { useAuthAccount } from '../../hooks/account/useSession';
 import type { AuthScreenProps } from '../../navigation/authStack';
 import { AccountExitButtons } from './AccountExitButtons';
 import { BrandedScreen } from './BrandedScreen';

@@ -1,7 +1,7 @@
 import { Button, Column } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignOut } from '../../hooks/useSession';
+import { useSignOut } from '../../hooks/account/useSession';
 
 export function AccountExitButtons({ onDelete }: { onDelete: () => void }): ReactNode {
   const { t } = useTranslation('manager');

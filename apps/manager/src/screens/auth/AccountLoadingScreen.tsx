@@ -3,7 +3,7 @@ import { Button, Screen, ScreenHeader } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../components/QueryFallback';
-import { useSignOut } from '../../hooks/useSession';
+import { useSignOut } from '../../hooks/account/useSession';
 
 /** The loading, offline and error states of a signed-in account, each with a way to sign out. */
 export function AccountLoadingScreen({ query }: { query: UseQueryResult }): ReactNode {

@@ -16,8 +16,8 @@ import {
   UserNameField,
 } from '../../components/accountFields';
 import { SubmitButton } from '../../components/SubmitButton';
-import { useCallable } from '../../hooks/useCallable';
-import { useSignUp } from '../../hooks/useSession';
+import { useSignUp } from '../../hooks/account/useSession';
+import { useCallable } from '../../hooks/queries/useCallable';
 import type { AuthScreenProps } from '../../navigation/authStack';
 import { AppLanguageField } from './AppLanguageField';
 import { AuthFormScreen } from './AuthFormScreen';

@@ -2,7 +2,7 @@ import { Text } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountForm } from '../../components/DeleteAccountForm';
-import { useAuthAccount } from '../../hooks/useSession';
+import { useAuthAccount } from '../../hooks/account/useSession';
 import { AuthFormScreen } from './AuthFormScreen';
 
 /** Deletes an account that belongs to no organization. */

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { SubmitButton } from '../../components/SubmitButton';
-import { useRequestPasswordReset } from '../../hooks/usePassword';
+import { useRequestPasswordReset } from '../../hooks/account/usePassword';
 import type { AuthScreenProps } from '../../navigation/authStack';
 import { AuthFormScreen } from './AuthFormScreen';
 

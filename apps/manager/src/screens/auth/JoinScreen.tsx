@@ -4,8 +4,8 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInviteDetails, type OpenedInvite } from '../../hooks/useOpenedInvite';
-import { useAuthAccount, useSignOut } from '../../hooks/useSession';
+import { useInviteDetails, type OpenedInvite } from '../../hooks/account/useOpenedInvite';
+import { useAuthAccount, useSignOut } from '../../hooks/account/useSession';
 import { JoinForm } from './JoinForm';
 import { JoinFrame } from './JoinFrame';
 

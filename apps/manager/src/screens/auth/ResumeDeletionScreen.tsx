@@ -2,7 +2,7 @@ import { Button } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountForm } from '../../components/DeleteAccountForm';
-import { useSignOut } from '../../hooks/useSession';
+import { useSignOut } from '../../hooks/account/useSession';
 import { BrandedScreen } from './BrandedScreen';
 
 export function ResumeDeletionScreen(): ReactNode {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { SubmitButton } from '../../components/SubmitButton';
-import { useSignIn } from '../../hooks/useSession';
+import { useSignIn } from '../../hooks/account/useSession';
 import type { AuthScreenProps } from '../../navigation/authStack';
 import { BrandedScreen } from './BrandedScreen';
 

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { FilterBar } from '../../components/FilterBar';
 import { PagedList } from '../../components/PagedList';
 import { QueryFallback } from '../../components/QueryFallback';
-import { useIssues, useOpenIssueCount } from '../../hooks/useIssues';
-import { useSiteLookup } from '../../hooks/useSiteLookup';
+import { useIssues, useOpenIssueCount } from '../../hooks/resources/useIssues';
+import { useSiteLookup } from '../../hooks/resources/useSiteLookup';
 import type { IssueLocation } from '../../services/issues';
 import { IssueCard } from './IssueCard';
 

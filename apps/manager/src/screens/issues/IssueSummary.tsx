@@ -14,7 +14,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSiteLookup } from '../../hooks/useSiteLookup';
+import { useSiteLookup } from '../../hooks/resources/useSiteLookup';
 
 const STATUS_STYLES = {
   open: { icon: CircleAlert, tone: 'due' },

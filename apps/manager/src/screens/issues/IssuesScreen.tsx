@@ -2,7 +2,7 @@ import { FilterChip } from '@tidystamp/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ManagerScreen } from '../../components/ManagerScreen';
-import { useSites } from '../../hooks/useRecords';
+import { useSites } from '../../hooks/resources/useRecords';
 import { IssueList } from './IssueList';
 
 export function IssuesScreen(): ReactNode {

@@ -21,8 +21,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useIssuePhotoUrls } from '../../hooks/resources/useIssues';
 import { useIsOffline } from '../../hooks/useConnection';
-import { useIssuePhotoUrls } from '../../hooks/useIssues';
 import { IssuePhoto } from './IssuePhoto';
 
 const COLUMN_COUNT = 2;

@@ -4,7 +4,7 @@ import { IconTile, ListRow, Notice, RowGroup } from '@tidystamp/ui';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIssues, useOpenIssueCount } from '../../hooks/useIssues';
+import { useIssues, useOpenIssueCount } from '../../hooks/resources/useIssues';
 
 /** Renders nothing while the zone has no open issue. */
 export function ZoneIssuesRow({ zone }: { zone: Zone }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ManagerScreen } from '../../components/ManagerScreen';
-import { useZone } from '../../hooks/useRecords';
+import { useZone } from '../../hooks/resources/useRecords';
 import type { StackScreenProps } from '../../navigation/routeParams';
 import { IssueList } from './IssueList';
 

@@ -14,10 +14,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ManagerScreen } from '../../components/ManagerScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useShareLabels } from '../../hooks/documents/useLabels';
+import { useSite, useZones } from '../../hooks/resources/useRecords';
 import { useOnlineAction } from '../../hooks/useConnection';
-import { useShareLabels } from '../../hooks/useLabels';
-import { useSite, useZones } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigation/routeParams';
 import { LabelSheetPreview } from './LabelSheetPreview';
 

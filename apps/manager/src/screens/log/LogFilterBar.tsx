@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateRangeSheet } from '../../components/DateRangeSheet';
 import { FilterBar } from '../../components/FilterBar';
-import { useMembers, useZonesIncludingArchived } from '../../hooks/useRecords';
+import { useMembers, useZonesIncludingArchived } from '../../hooks/resources/useRecords';
 
 export interface LogFilter {
   zoneId: string | null;

@@ -11,7 +11,7 @@ import {
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InlineQueryFallback } from '../../components/QueryFallback';
-import { useScanLog } from '../../hooks/useScanLog';
+import { useScanLog } from '../../hooks/resources/useScanLog';
 import { ScanRow } from './ScanRow';
 import { useScanSheet } from './useScanSheet';
 

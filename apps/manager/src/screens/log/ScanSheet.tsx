@@ -24,9 +24,9 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCompletedSlots, useIsRapidScan } from '../../hooks/resources/useScans';
+import { useSiteLookup } from '../../hooks/resources/useSiteLookup';
 import { useIsOffline } from '../../hooks/useConnection';
-import { useSiteLookup } from '../../hooks/useSiteLookup';
-import { useCompletedSlots, useIsRapidScan } from '../../hooks/useScans';
 import { getMethodKey } from './scanMethods';
 import { useMarkerLabel } from './useMarkerLabel';
 

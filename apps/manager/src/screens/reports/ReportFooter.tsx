@@ -4,8 +4,8 @@ import { compact } from 'es-toolkit/array';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReportSharing } from '../../hooks/documents/useReports';
 import { useOnlineAction } from '../../hooks/useConnection';
-import { useReportSharing } from '../../hooks/useReports';
 import type { ReportProgress, ReportRequest } from '../../services/reportGeneration';
 
 export function ReportFooter({ request }: { request: ReportRequest }): ReactNode {

@@ -4,7 +4,7 @@ import { Card, IconTile, RowContent, Text } from '@tidystamp/ui';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
 import { useOnlineAction } from '../../hooks/useConnection';
 import { useClosedDatesSummary } from './useClosedDatesSummary';
 

@@ -19,9 +19,9 @@ import { MultiDateCalendar } from '../../components/Calendar';
 import { ManagerScreen } from '../../components/ManagerScreen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
-import { useCallable } from '../../hooks/useCallable';
+import { useCallable } from '../../hooks/queries/useCallable';
+import { useSite } from '../../hooks/resources/useRecords';
 import { useOnlineAction } from '../../hooks/useConnection';
-import { useSite } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigation/routeParams';
 import { useClosedDatesSummary } from './useClosedDatesSummary';
 

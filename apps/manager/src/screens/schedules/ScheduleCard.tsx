@@ -20,7 +20,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
 import { formatScheduleSentence } from './scheduleSentence';
 import { useScheduleActions } from './useScheduleActions';
 

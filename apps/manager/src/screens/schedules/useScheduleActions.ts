@@ -7,7 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useCallable } from '../../hooks/useCallable';
+import { useCallable } from '../../hooks/queries/useCallable';
 import { useOnlineAction } from '../../hooks/useConnection';
 import { useDestructiveAction } from '../../hooks/useDestructiveAction';
 

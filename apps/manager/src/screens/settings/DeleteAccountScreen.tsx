@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { DeleteAccountForm } from '../../components/DeleteAccountForm';
 import { FormFallbackScreen } from '../../components/FormFallbackScreen';
 import { ManagerScreen } from '../../components/ManagerScreen';
-import { useAccount } from '../../hooks/useAccount';
-import { useRecordBeforeDeletion } from '../../hooks/useAccountDeletion';
-import { useOrganization } from '../../hooks/useRecords';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useRecordBeforeDeletion } from '../../hooks/account/useAccountDeletion';
+import { useOrganization } from '../../hooks/resources/useRecords';
 import type { StackScreenProps } from '../../navigation/routeParams';
 
 export function DeleteAccountScreen({ navigation }: StackScreenProps<'DeleteAccount'>): ReactNode {

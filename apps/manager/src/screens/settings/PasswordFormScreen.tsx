@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { NewPasswordField } from '../../components/accountFields';
 import { FormScreen } from '../../components/FormScreen';
-import { useChangePassword } from '../../hooks/usePassword';
+import { useChangePassword } from '../../hooks/account/usePassword';
 
 const passwordSchema = object({ currentPassword: exactStringField, newPassword: newPasswordField });
 

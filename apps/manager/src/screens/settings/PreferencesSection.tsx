@@ -16,10 +16,10 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/ActionRow';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useUpdateProfile } from '../../hooks/account/useProfile';
+import { useNotificationPermission } from '../../hooks/device/useNotificationPermission';
 import { useIsOffline, useOnlineAction } from '../../hooks/useConnection';
-import { useUpdateProfile } from '../../hooks/useProfile';
-import { useNotificationPermission } from '../../hooks/usePushPermission';
 import type { ProfileChanges } from '../../services/profile';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));

@@ -6,9 +6,9 @@ import { object } from 'yup';
 import { OrganizationNameField, UserNameField } from '../../components/accountFields';
 import { FormFallbackScreen } from '../../components/FormFallbackScreen';
 import { FormScreen } from '../../components/FormScreen';
-import { useAccount } from '../../hooks/useAccount';
-import { useRenameOrganization, useUpdateProfile } from '../../hooks/useProfile';
-import { useOrganization } from '../../hooks/useRecords';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useRenameOrganization, useUpdateProfile } from '../../hooks/account/useProfile';
+import { useOrganization } from '../../hooks/resources/useRecords';
 
 const profileSchema = object({ name: nameField, organizationName: nameField });
 

@@ -18,11 +18,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/ActionRow';
 import { ManagerScreen } from '../../components/ManagerScreen';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useSignOut } from '../../hooks/account/useSession';
+import { useOrganization } from '../../hooks/resources/useRecords';
 import { useOnlineAction } from '../../hooks/useConnection';
 import { useDependencies } from '../../hooks/useDependencies';
-import { useOrganization } from '../../hooks/useRecords';
-import { useSignOut } from '../../hooks/useSession';
 import type { DrawerEntryProps } from '../../navigation/routeParams';
 import { PreferencesSection } from './PreferencesSection';
 

@@ -5,7 +5,7 @@ import { upperFirst } from 'es-toolkit/string';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLatestReceivedScans } from '../../hooks/useScans';
+import { useLatestReceivedScans } from '../../hooks/resources/useScans';
 
 export function LatestScanLine({ sites, now }: { sites: Site[]; now: Date }): ReactNode {
   const { t } = useTranslation('manager');

@@ -19,8 +19,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccount } from '../../hooks/useAccount';
-import { useSetSetupFlag, useSetupFlags } from '../../hooks/useSetupFlags';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useSetSetupFlag, useSetupFlags } from '../../hooks/resources/useSetupFlags';
 import { useSetupSteps, type SetupStep } from './useSetupSteps';
 
 const NEW_SITE_AGE_DAYS = 7;

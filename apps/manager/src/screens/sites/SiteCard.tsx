@@ -11,8 +11,8 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardHeader } from '../../components/CardHeader';
+import { useSiteCounts } from '../../hooks/resources/useSiteCounts';
 import { useIsOffline } from '../../hooks/useConnection';
-import { useSiteCounts } from '../../hooks/useSiteCounts';
 import type { SiteCounts } from '../../services/siteCounts';
 import { getSiteStatus, type SiteStatus } from './siteStatus';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ManagerScreen } from '../../components/ManagerScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
-import { useSite } from '../../hooks/useRecords';
+import { useSite } from '../../hooks/resources/useRecords';
 import type { SiteTab, StackScreenProps } from '../../navigation/routeParams';
 import { LogTab } from '../log/LogTab';
 import { SchedulesTab } from '../schedules/SchedulesTab';

@@ -9,9 +9,9 @@ import Printer from 'lucide-react-native/icons/printer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useZones } from '../../hooks/resources/useRecords';
 import { useOnlineAction } from '../../hooks/useConnection';
-import { useZones } from '../../hooks/useRecords';
 import { useSiteDeletion } from './useSiteDeletion';
 
 export function SiteMenu({ site }: { site: Site }): ReactNode {

@@ -12,9 +12,9 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useSummaryCounts } from '../../hooks/resources/useSiteCounts';
 import { useIsOffline } from '../../hooks/useConnection';
-import { useSummaryCounts } from '../../hooks/useSiteCounts';
 import { LatestScanLine } from './LatestScanLine';
 import { ProgressRing } from './ProgressRing';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Site, Zone } from '@tidystamp/domain';
+import { useMembers } from '../../hooks/resources/useRecords';
+import { useSchedules } from '../../hooks/resources/useSchedules';
+import { useSetupFlags } from '../../hooks/resources/useSetupFlags';
 import { useOnlineAction } from '../../hooks/useConnection';
-import { useMembers } from '../../hooks/useRecords';
-import { useSchedules } from '../../hooks/useSchedules';
-import { useSetupFlags } from '../../hooks/useSetupFlags';
 
 export interface SetupStep {
   name: 'zones' | 'labels' | 'cleaner' | 'schedule' | 'scan';

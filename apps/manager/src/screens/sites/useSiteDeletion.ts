@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Site } from '@tidystamp/domain';
 import { useToast } from '@tidystamp/ui';
 import { useTranslation } from 'react-i18next';
-import { useCallable } from '../../hooks/useCallable';
+import { useCallable } from '../../hooks/queries/useCallable';
 import {
   useDestructiveAction,
   type DestructiveActionProps,

@@ -14,9 +14,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/FormScreen';
 import { SitesField } from '../../components/SitesField';
-import { useCallable } from '../../hooks/useCallable';
+import { useCallable } from '../../hooks/queries/useCallable';
+import { useInviteMutation } from '../../hooks/resources/useSupervisors';
 import { useDestructiveAction } from '../../hooks/useDestructiveAction';
-import { useInviteMutation } from '../../hooks/useSupervisors';
 
 interface EditSupervisorFormProps {
   supervisor: User;

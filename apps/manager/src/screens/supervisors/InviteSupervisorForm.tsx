@@ -11,8 +11,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/FormScreen';
 import { getPreselectedSiteIds, SitesField } from '../../components/SitesField';
-import { useAccount } from '../../hooks/useAccount';
-import { useInviteMutation } from '../../hooks/useSupervisors';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useInviteMutation } from '../../hooks/resources/useSupervisors';
 
 interface InviteSupervisorFormProps {
   supervisors: User[];

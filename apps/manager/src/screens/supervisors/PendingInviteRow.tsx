@@ -7,10 +7,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/ActionRow';
+import { useInviteMutation } from '../../hooks/resources/useSupervisors';
 import { useOnlineAction } from '../../hooks/useConnection';
 import { useDestructiveAction } from '../../hooks/useDestructiveAction';
 import { useExpiry } from '../../hooks/useExpiry';
-import { useInviteMutation } from '../../hooks/useSupervisors';
 import { SiteNames } from './SiteNames';
 
 interface PendingInviteRowProps {

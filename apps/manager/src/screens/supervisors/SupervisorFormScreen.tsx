@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormFallbackScreen } from '../../components/FormFallbackScreen';
-import { useSites } from '../../hooks/useRecords';
-import { useSupervisors } from '../../hooks/useSupervisors';
+import { useSites } from '../../hooks/resources/useRecords';
+import { useSupervisors } from '../../hooks/resources/useSupervisors';
 import type { StackScreenProps } from '../../navigation/routeParams';
 import { EditSupervisorForm } from './EditSupervisorForm';
 import { InviteSupervisorForm } from './InviteSupervisorForm';

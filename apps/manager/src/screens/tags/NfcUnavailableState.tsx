@@ -5,8 +5,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QrCode } from '../../components/QrCode';
+import { useShareLabels } from '../../hooks/documents/useLabels';
 import { useDependencies } from '../../hooks/useDependencies';
-import { useShareLabels } from '../../hooks/useLabels';
 import { TagScreenLayout } from './TagScreenLayout';
 
 interface NfcUnavailableStateProps {

@@ -12,7 +12,7 @@ import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTagWrite, type TagWriteStatus } from '../../hooks/useNfc';
+import { useTagWrite, type TagWriteStatus } from '../../hooks/device/useNfc';
 import { TagScreenLayout } from './TagScreenLayout';
 import { WaitingIndicator } from './WaitingIndicator';
 

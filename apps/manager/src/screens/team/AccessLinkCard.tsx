@@ -3,8 +3,8 @@ import { Button, Card, Column, FailureNotice, Notice, Text, type ButtonProps } f
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MemberInviteMutation } from '../../hooks/resources/useMemberInvite';
 import { useExpiry } from '../../hooks/useExpiry';
-import type { MemberInviteMutation } from '../../hooks/useMemberInvite';
 import { InviteQrCodeButton } from './InviteQrCodeButton';
 
 function LinkExpiry({ member, expiresAt }: { member: Member; expiresAt: Date }): ReactNode {

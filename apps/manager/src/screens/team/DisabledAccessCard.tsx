@@ -3,7 +3,7 @@ import { Button, Card, Column, FailureNotice, Text } from '@tidystamp/ui';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCallable } from '../../hooks/useCallable';
+import { useCallable } from '../../hooks/queries/useCallable';
 import { useOnlineAction } from '../../hooks/useConnection';
 
 export function DisabledAccessCard({ member }: { member: Member }): ReactNode {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { QrCode } from '../../components/QrCode';
-import { useCallable } from '../../hooks/useCallable';
+import { useCallable } from '../../hooks/queries/useCallable';
 import { useOnlineAction } from '../../hooks/useConnection';
 
 const QR_CODE_SIZE = 264;

@@ -6,9 +6,9 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/ActionRow';
-import { useCallable } from '../../hooks/useCallable';
+import { useCallable } from '../../hooks/queries/useCallable';
+import { useSendMemberInvite } from '../../hooks/resources/useMemberInvite';
 import { useOnlineAction } from '../../hooks/useConnection';
-import { useSendMemberInvite } from '../../hooks/useMemberInvite';
 import { AccessLinkCard } from './AccessLinkCard';
 import { EndAccessRow } from './EndAccessRow';
 

@@ -15,8 +15,8 @@ import { useTranslation } from 'react-i18next';
 import { FormFallbackScreen } from '../../components/FormFallbackScreen';
 import { FormScreen } from '../../components/FormScreen';
 import { getPreselectedSiteIds, SitesField } from '../../components/SitesField';
-import { useCallable } from '../../hooks/useCallable';
-import { useMembers, useSites } from '../../hooks/useRecords';
+import { useCallable } from '../../hooks/queries/useCallable';
+import { useMembers, useSites } from '../../hooks/resources/useRecords';
 import type { StackScreenProps } from '../../navigation/routeParams';
 
 interface MemberFormProps extends StackScreenProps<'MemberForm'> {

@@ -8,7 +8,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { SlotWithPhase } from '../../hooks/useCurrentSlots';
+import type { SlotWithPhase } from '../../hooks/resources/useCurrentSlots';
 
 const PHASES: SlotPhase[] = ['done', 'due', 'missed', 'upcoming'];
 

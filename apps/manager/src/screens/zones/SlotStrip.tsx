@@ -2,7 +2,7 @@ import type { SlotPhase } from '@tidystamp/domain';
 import { Column, Icon, radii, Row, TONES, usePalette, type ColorName } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SlotWithPhase } from '../../hooks/useCurrentSlots';
+import type { SlotWithPhase } from '../../hooks/resources/useCurrentSlots';
 import { PHASE_STYLES, SlotPhaseBadges, usePhaseCounts } from './SlotPhaseBadges';
 
 const MAX_SLOTS_WITH_ICONS = 12;

@@ -6,7 +6,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardHeader } from '../../components/CardHeader';
-import type { SlotWithPhase } from '../../hooks/useCurrentSlots';
+import type { SlotWithPhase } from '../../hooks/resources/useCurrentSlots';
 import { SlotStrip } from './SlotStrip';
 
 interface ZoneCardProps {

@@ -16,10 +16,10 @@ import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QrCode } from '../../components/QrCode';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useNfcAvailability } from '../../hooks/device/useNfc';
+import { useShareLabels } from '../../hooks/documents/useLabels';
 import { useOnlineAction } from '../../hooks/useConnection';
-import { useShareLabels } from '../../hooks/useLabels';
-import { useNfcAvailability } from '../../hooks/useNfc';
 
 const QR_CODE_SIZE = 200;
 

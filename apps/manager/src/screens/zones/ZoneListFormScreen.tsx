@@ -20,7 +20,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ManagerScreen } from '../../components/ManagerScreen';
 import { SubmitButton } from '../../components/SubmitButton';
-import { useCallable } from '../../hooks/useCallable';
+import { useCallable } from '../../hooks/queries/useCallable';
 import { useOnlineAction } from '../../hooks/useConnection';
 import type { StackScreenProps } from '../../navigation/routeParams';
 import { useZoneDrafts } from './useZoneDrafts';

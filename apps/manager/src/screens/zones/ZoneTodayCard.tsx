@@ -13,7 +13,7 @@ import { compact } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SlotWithPhase } from '../../hooks/useCurrentSlots';
+import type { SlotWithPhase } from '../../hooks/resources/useCurrentSlots';
 import { PHASE_STYLES } from './SlotPhaseBadges';
 import { SlotStrip } from './SlotStrip';
 

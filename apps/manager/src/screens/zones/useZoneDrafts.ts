@@ -8,7 +8,7 @@ import {
 import { memoize } from 'es-toolkit/function';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useZones } from '../../hooks/useRecords';
+import { useZones } from '../../hooks/resources/useRecords';
 
 export interface ZoneDraft extends ValidatedZoneName {
   zoneId: string;

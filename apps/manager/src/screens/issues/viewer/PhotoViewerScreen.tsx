@@ -15,7 +15,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { QueryFallback } from '../../../components/QueryFallback';
-import { useIssuePhotoUrls } from '../../../hooks/useIssues';
+import { useIssuePhotoUrls } from '../../../hooks/resources/useIssues';
 import type { StackParams, StackScreenProps } from '../../../navigation/routeParams';
 import { PhotoPager } from './PhotoPager';
 
