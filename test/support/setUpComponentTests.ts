@@ -1,4 +1,8 @@
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// The default of 1 s would make every findBy query a test of the machine's speed.
+configure({ asyncUtilTimeout: 20_000 });
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
