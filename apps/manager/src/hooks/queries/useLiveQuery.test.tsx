@@ -4,14 +4,11 @@ import {
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
-import { act, renderHook } from '@testing-library/react-native';
+import { renderHook } from '@testing-library/react-native';
+import { advanceTime } from '../../testSupport/advanceTime';
 import { useLiveQuery } from './useLiveQuery';
 
 beforeEach(() => jest.useFakeTimers());
-
-function advanceTime(durationMs = 0) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 function createFixture() {
   const client = new QueryClient();

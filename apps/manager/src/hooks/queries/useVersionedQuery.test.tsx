@@ -1,14 +1,11 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook } from '@testing-library/react-native';
+import { renderHook } from '@testing-library/react-native';
+import { advanceTime } from '../../testSupport/advanceTime';
 import { fetchVersionedData, useVersionedQuery } from './useVersionedQuery';
 
 const EXPIRY_DELAY_MS = 3_600_000;
 
 beforeEach(() => jest.useFakeTimers());
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 function createFixture() {
   const client = new QueryClient();

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as logSource from '../../services/scanLog/logSource';
+import { advanceTime } from '../../testSupport/advanceTime';
 import {
   buildHistory,
   buildScan,
@@ -25,10 +26,6 @@ const zones = [
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 afterEach(() => jest.restoreAllMocks());
 
-function advanceTime(durationMs = 50) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function renderLog(scans, { fetchError = null, queryOverrides = {} } = {}) {
   const server = Object.assign(createFakeScanServer(scans), { fetchError });
   jest
@@ -42,12 +39,12 @@ async function renderLog(scans, { fetchError = null, queryOverrides = {} } = {})
     return <LogTab site={site} />;
   }
   renderScreen(LogScreen, { records: { sites: [site], zones } });
-  await advanceTime();
-  await advanceTime();
+  await advanceTime(50);
+  await advanceTime(50);
 
   async function receiveScans(...newScans) {
     server.addScans(...newScans);
-    await advanceTime();
+    await advanceTime(50);
   }
   return { server, queryClient, receiveScans };
 }
@@ -60,7 +57,7 @@ async function scrollToRow(rowIndex) {
       layoutMeasurement: { width: 390, height: VIEWPORT_HEIGHT },
     },
   });
-  await advanceTime();
+  await advanceTime(50);
 }
 
 async function selectZone(zoneName) {
@@ -159,7 +156,7 @@ test('a failed next page loads after a retry', async () => {
 
   server.fetchError = null;
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await advanceTime();
+  await advanceTime(50);
 
   expect(screen.getByText('Sauna')).toBeOnTheScreen();
 });
@@ -169,7 +166,7 @@ test('clearing a filter without results restores the log', async () => {
   await selectZone('Kitchen');
 
   fireEvent.press(screen.getByRole('button', { name: 'Clear filters' }));
-  await advanceTime();
+  await advanceTime(50);
 
   expect(screen.getAllByTestId('scan-row')).toHaveLength(3);
 });
