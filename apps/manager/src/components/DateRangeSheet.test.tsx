@@ -20,6 +20,8 @@ async function applySelection(...controlNames) {
   return onChange;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('one tap selects a single day', async () => {
   const onChange = await applySelection('Monday, Jan 4');
 

@@ -1,11 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
 import { createI18n, NavigationRoot } from '@tidystamp/ui';
 import { renderWithUi } from '@tidystamp/ui/testSupport/renderWithUi';
 import { UserContext } from '../hooks/account/useAccount';
 import { DependenciesContext } from '../hooks/useDependencies';
 import { managerAreas } from '../i18n/managerAreas';
 import * as scopedQueries from '../services/scopedQueries';
+
+// React Query notifies from a timer, which can fire after the `act` of the press that caused it.
+notifyManager.setNotifyFunction((notify) => act(() => void notify()));
 
 const Stack = createNativeStackNavigator();
 

@@ -39,6 +39,8 @@ async function waitUntilStored(text) {
   await waitFor(async () => expect(await AsyncStorage.getItem('pushTokens')).toContain(text));
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 beforeEach(() => AsyncStorage.clear());
 
 test('a refreshed token replaces the previous one', async () => {

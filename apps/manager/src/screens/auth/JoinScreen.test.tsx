@@ -22,6 +22,8 @@ function renderJoin({
   return { callFunction, onClose };
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test.each([
   ['invite_expired', /This link has expired/],
   ['invite_revoked', /This link was canceled/],

@@ -24,6 +24,8 @@ function renderPrintLabels() {
   return documents;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('prints every active zone by default', async () => {
   const documents = renderPrintLabels();
 

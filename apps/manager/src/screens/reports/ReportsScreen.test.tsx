@@ -11,6 +11,8 @@ const gym = { id: 'gym', name: 'Gym North', timeZone: 'UTC', archived: false };
 const harbor = { id: 'harbor', name: 'Harbor Offices', timeZone: 'UTC', archived: false };
 const reportFile = { fileName: 'Cleaning certificate.pdf' };
 
+beforeEach(() => jest.useFakeTimers());
+
 afterEach(() => jest.restoreAllMocks());
 
 /** `jobs` collects each started report, which stays pending until the test settles it. */

@@ -21,6 +21,8 @@ async function submitDeletion(typedName) {
   await pressButton('Delete forever');
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test("deletes nothing when the typed name is not the organization's", async () => {
   const { callFunction } = renderDeletion();
 

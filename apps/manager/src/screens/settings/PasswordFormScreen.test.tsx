@@ -32,6 +32,8 @@ async function submitPasswords() {
   await pressButton('Save password');
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('returns to the previous screen after saving', async () => {
   changePassword.mockResolvedValue();
 

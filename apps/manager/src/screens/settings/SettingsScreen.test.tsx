@@ -8,6 +8,7 @@ import { SettingsScreen } from './SettingsScreen';
 jest.mock('../../services/profile');
 
 beforeEach(() => {
+  jest.useFakeTimers();
   updateProfile.mockReset();
   useConnectionStore.setState({ isServerReachable: true });
 });

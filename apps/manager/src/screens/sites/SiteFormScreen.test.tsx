@@ -14,6 +14,8 @@ function renderEditForm(options) {
   });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test("a new site has the device's time zone, also when that is an alias", async () => {
   renderScreen(SiteFormScreen, { params: {} });
 

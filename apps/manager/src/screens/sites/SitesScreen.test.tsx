@@ -12,6 +12,8 @@ async function searchSites(searchQuery) {
   await fillField('Search sites', searchQuery);
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('prompts for the first site when there is none', async () => {
   renderScreen(SitesScreen);
 

@@ -23,6 +23,8 @@ function renderWithInvite(email = 'kim@example.com') {
   });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('marks an expired invite', async () => {
   renderWithInvite();
 

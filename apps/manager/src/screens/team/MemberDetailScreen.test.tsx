@@ -32,6 +32,8 @@ function renderDetail({ member, ...options } = {}) {
   });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test("shares the link in the member's language", async () => {
   const shareText = jest.fn();
   renderDetail({ deviceAdapters: { shareText } });

@@ -18,6 +18,8 @@ async function submitMember() {
   await pressButton('Save member');
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test.each([
   ['the only site', [gym], {}, 'Sites: Gym North'],
   ['the site of the siteId param', [gym, harbor], { siteId: 'harbor' }, 'Sites: Harbor Offices'],

@@ -9,6 +9,8 @@ const members = [
   { id: 'rosa', name: 'Rosa Ortega', status: 'active', lastScanAt: subMinutes(new Date(), 190) },
 ];
 
+beforeEach(() => jest.useFakeTimers());
+
 test("a row shows the member's status and last scan", async () => {
   renderScreen(TeamScreen, { records: { members } });
 

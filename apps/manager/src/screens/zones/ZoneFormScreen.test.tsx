@@ -11,6 +11,8 @@ async function saveWithName(name) {
   await pressButton('Save zone');
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a new zone gets the type that its name suggests', async () => {
   const { callFunction } = renderScreen(ZoneFormScreen, { params: { siteId: 'gym' } });
 

@@ -19,6 +19,8 @@ async function enterList(listText, callFunction = jest.fn()) {
   return callFunction;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('saves a pasted list in one request, with suggested and changed types', async () => {
   const callFunction = await enterList('1. Cocina\r\n\r\n2. 101\r\n');
   await pressButton(/101/);
