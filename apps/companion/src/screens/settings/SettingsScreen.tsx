@@ -2,11 +2,10 @@ import {
   Avatar,
   Button,
   Card,
+  HelpLinks,
   IconTile,
   LanguageChips,
-  ListRow,
   RowContent,
-  RowGroup,
   Screen,
   ScreenHeader,
   ScrollContent,
@@ -15,12 +14,9 @@ import {
   useLanguage,
 } from '@tidystamp/ui';
 import Languages from 'lucide-react-native/icons/languages';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useAssignments } from '../../hooks/useAssignments';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useSignOut } from '../../hooks/useSession';
@@ -60,24 +56,7 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('companion');
   const language = useLanguage();
   const assignments = useAssignments();
-  const { version, supportUrl, privacyUrl } = useDependencies().buildInfo;
-
-  const linkRows = [
-    { url: supportUrl, icon: LifeBuoy, title: t('settings.support') },
-    { url: privacyUrl, icon: ShieldCheck, title: t('settings.privacy') },
-  ].flatMap(({ url, icon, title }) =>
-    url ? (
-      <ListRow
-        key={title}
-        title={title}
-        leading={<IconTile icon={icon} />}
-        hasChevron
-        onPress={() => Linking.openURL(url)}
-      />
-    ) : (
-      []
-    ),
-  );
+  const { buildInfo } = useDependencies();
 
   return (
     <Screen header={<ScreenHeader title={t('settings.title')} />}>
@@ -95,10 +74,14 @@ export function SettingsScreen(): ReactNode {
           <RowContent leading={<IconTile icon={Languages} />} title={t('settings.language')} />
           <LanguageChips value={language} onChange={selectLanguage} />
         </Card>
-        {linkRows.length > 0 && <RowGroup>{linkRows}</RowGroup>}
+        <HelpLinks
+          urls={buildInfo}
+          supportTitle={t('settings.support')}
+          privacyTitle={t('settings.privacy')}
+        />
         <SignOutButton />
         <Text variant="caption" align="center">
-          {t('settings.version', { version })}
+          {t('settings.version', { version: buildInfo.version })}
         </Text>
       </ScrollContent>
     </Screen>
