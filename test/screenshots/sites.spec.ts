@@ -13,7 +13,7 @@ import { findTimeZoneAtHour } from '../../dev/data/findTimeZone';
 import { seedCompany } from '../../dev/data/seedCompany';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, getButton, getVisibleText, test } from '../support/browser/fixtures';
-import { getManagerTranslator, signIn } from '../support/browser/managerApp';
+import { failNewListeners, getManagerTranslator, signIn } from '../support/browser/managerApp';
 import { confirmDialog, getCard, openCard, selectMenuEntry } from '../support/browser/siteScreens';
 
 const LONG_SITE_NAME =
@@ -187,10 +187,7 @@ for (const language of LANGUAGES) {
     await page.getByText(t('sites.summary.failed')).waitFor();
     await captureState(page, 'sites-error');
 
-    // The rules refuse a query for another organization.
-    await page.route(/Listen\/channel/, (route) =>
-      route.continue({ postData: route.request().postData()?.replaceAll(manager.orgId, 'other') }),
-    );
+    await failNewListeners(page, manager);
     await openCard(page, 'Gym North');
     await page.getByText(t('common:states.errorTitle')).waitFor();
     await captureState(page, 'zones-error');

@@ -31,3 +31,10 @@ export async function openDrawerEntry(page, entryName, language = 'en') {
     .getByRole('button', { name: t(`shell.entries.${entryName}`) })
     .click();
 }
+
+/** Rewrites each new listener to query another organization, which the rules refuse. */
+export function failNewListeners(page, { orgId }) {
+  return page.route(/Listen\/channel/, (route) =>
+    route.continue({ postData: route.request().postData()?.replaceAll(orgId, 'other') }),
+  );
+}
