@@ -92,3 +92,11 @@ test('an offline sign-out removes the token when the connection returns', async 
 test("a sign-out dismisses the account's delivered notifications", () => {
   expect(renderProbe(SignedOutProbe).notifications.dismissAll).toHaveBeenCalled();
 });
+
+test("registers again while the user's record does not show the token", async () => {
+  const { callFunction } = await renderRegistered();
+
+  await act(() => jest.advanceTimersByTimeAsync(5_000));
+
+  expect(callFunction).toHaveBeenCalledWith('registerPushToken', { pushToken: TOKEN });
+});

@@ -52,6 +52,10 @@ export function usePushTokenRegistration(): void {
       if (permission !== 'granted') await markActiveTokenObsolete();
       else if (pushToken) await registerPushToken(callFunction, pushToken, isOnServer);
       await unregisterObsoleteTokens(callFunction);
+      // One snapshot can merge the registration with a late removal, and then show no change.
+      if (permission === 'granted' && pushToken && !isOnServer) {
+        throw new Error("pushToken is not in the user's record yet");
+      }
     });
   }, [callFunction, hasConnection, isOnServer, permission, pushToken]);
 }
