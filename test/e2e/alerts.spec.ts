@@ -119,21 +119,23 @@ test('an acknowledged alert moves to Acknowledged with its reason', async ({ pag
   await expect(getCard(page, 'Kitchen')).toBeHidden();
 });
 
-test('Acknowledge all covers unloaded alerts and spares one that arrives meanwhile', async ({
-  page,
-}) => {
-  const gym = await createGym({ zoneNames: [...'ABCDEFGHIJ'] });
-  await raiseAlerts(gym, { windowStart: '00:00', windowEnd: '13:00', intervalMin: 15 });
-  await openAlerts(page, gym.manager);
-  await getButton(page, 'Acknowledge all').click();
-  await expect(page.getByText('520 open alerts at all sites')).toBeVisible();
-  await raiseAlerts({ ...gym, zones: [await createZone(gym.manager, gym.site)] });
+test(
+  'Acknowledge all covers unloaded alerts and spares one that arrives meanwhile',
+  { tag: '@exclusive' },
+  async ({ page }) => {
+    const gym = await createGym({ zoneNames: [...'ABCDEFGHIJ'] });
+    await raiseAlerts(gym, { windowStart: '00:00', windowEnd: '13:00', intervalMin: 15 });
+    await openAlerts(page, gym.manager);
+    await getButton(page, 'Acknowledge all').click();
+    await expect(page.getByText('520 open alerts at all sites')).toBeVisible();
+    await raiseAlerts({ ...gym, zones: [await createZone(gym.manager, gym.site)] });
 
-  await closeSheetWith(page, 'Acknowledge 520 alerts');
+    await closeSheetWith(page, 'Acknowledge 520 alerts');
 
-  await expect(getRadio(page, 'Open · 1')).toBeVisible();
-  await expect(getCard(page, 'Lobby')).toBeVisible();
-});
+    await expect(getRadio(page, 'Open · 1')).toBeVisible();
+    await expect(getCard(page, 'Lobby')).toBeVisible();
+  },
+);
 
 test('Acknowledge all stays within the site filter', async ({ page }) => {
   const { manager } = await raiseAlertsAtTwoSites();
@@ -160,7 +162,7 @@ test('scrolling loads the alerts beyond the first page', async ({ page }) => {
   await expect(async () => {
     await page.mouse.wheel(0, 3_000);
     expect(await page.getByText('Expected 1:00 – 1:15 AM').count()).toBe(1);
-  }).toPass({ timeout: 15_000 });
+  }).toPass();
 });
 
 test("a supervisor's list and badge cover only the assigned site", async ({ page }) => {
