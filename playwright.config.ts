@@ -5,8 +5,8 @@ import { getChromiumLaunchOptions } from './dev/previews/chromium';
 export default defineConfig({
   outputDir: 'build/playwright',
   reporter: 'list',
-  workers: '50%',
-  fullyParallel: true,
+  // The emulator locks a whole collection for a query in a transaction, which stalls other tests.
+  workers: 1,
   forbidOnly: true,
   timeout: 240_000,
   expect: { timeout: 45_000 },
@@ -21,9 +21,7 @@ export default defineConfig({
   },
   webServer: { command: 'tsx dev/scripts/servePreviews.ts', port: PORTS.printService },
   projects: [
-    { name: 'e2e', testDir: 'test/e2e', grepInvert: /@exclusive/ },
-    // These act on every test's organization, or occupy the Functions emulator for long.
-    { name: 'exclusive', testDir: 'test/e2e', grep: /@exclusive/, workers: 1 },
+    { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots', timeout: 600_000 },
   ],
 });

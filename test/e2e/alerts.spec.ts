@@ -47,32 +47,30 @@ async function raiseAlertsAtTwoSites() {
   return gym;
 }
 
-test(
-  'acceptance check 7: a cleaning with no scan is missed at 12:26 and its push opens it',
-  { tag: '@exclusive' },
-  async ({ page }) => {
-    const gym = await createGym({ localHour: 10 });
-    await openSchedulesTab(page, gym);
-    await getButton(page, 'Add schedule').click();
-    await page.getByRole('checkbox', { name: 'Saturday' }).click();
-    await page.getByRole('checkbox', { name: 'Sunday' }).click();
-    await pickHour(page, 'From', 10);
-    await pickHour(page, 'To', 12);
-    await getButton(page, 'Save schedule').click();
-    await getButton(page, 'Turn on notifications').click();
-    await answerStandIn(page, 'Notification permission', 'Allow');
-    await expect(page.getByText('Every day, 10 AM–12 PM, every 2 hours, 1 zone')).toBeVisible();
-    await expect.poll(() => getPushTokens(gym.manager)).toHaveLength(1);
-    expect(await runSlotJobAt(gym.site, '12:25')).toEqual([]);
+test('acceptance check 7: a cleaning with no scan is missed at 12:26 and its push opens it', async ({
+  page,
+}) => {
+  const gym = await createGym({ localHour: 10 });
+  await openSchedulesTab(page, gym);
+  await getButton(page, 'Add schedule').click();
+  await page.getByRole('checkbox', { name: 'Saturday' }).click();
+  await page.getByRole('checkbox', { name: 'Sunday' }).click();
+  await pickHour(page, 'From', 10);
+  await pickHour(page, 'To', 12);
+  await getButton(page, 'Save schedule').click();
+  await getButton(page, 'Turn on notifications').click();
+  await answerStandIn(page, 'Notification permission', 'Allow');
+  await expect(page.getByText('Every day, 10 AM–12 PM, every 2 hours, 1 zone')).toBeVisible();
+  await expect.poll(() => getPushTokens(gym.manager)).toHaveLength(1);
+  expect(await runSlotJobAt(gym.site, '12:25')).toEqual([]);
 
-    const pushMessages = await runSlotJobAt(gym.site, '12:26');
+  const pushMessages = await runSlotJobAt(gym.site, '12:26');
 
-    expect(pushMessages).toMatchObject([{ tokens: await getPushTokens(gym.manager) }]);
-    await tapPush(page, pushMessages[0]);
-    await expect(getVisibleText(page, 'Missed cleaning')).toBeVisible();
-    await expect(page.getByText('Today · 10:00 AM – 12:00 PM')).toBeVisible();
-  },
-);
+  expect(pushMessages).toMatchObject([{ tokens: await getPushTokens(gym.manager) }]);
+  await tapPush(page, pushMessages[0]);
+  await expect(getVisibleText(page, 'Missed cleaning')).toBeVisible();
+  await expect(page.getByText('Today · 10:00 AM – 12:00 PM')).toBeVisible();
+});
 
 test('acceptance check 8: a late upload of an 11:30 scan clears the alert', async ({ page }) => {
   const gym = await createGym();
@@ -119,23 +117,21 @@ test('an acknowledged alert moves to Acknowledged with its reason', async ({ pag
   await expect(getCard(page, 'Kitchen')).toBeHidden();
 });
 
-test(
-  'Acknowledge all covers unloaded alerts and spares one that arrives meanwhile',
-  { tag: '@exclusive' },
-  async ({ page }) => {
-    const gym = await createGym({ zoneNames: [...'ABCDEFGHIJ'] });
-    await raiseAlerts(gym, { windowStart: '00:00', windowEnd: '13:00', intervalMin: 15 });
-    await openAlerts(page, gym.manager);
-    await getButton(page, 'Acknowledge all').click();
-    await expect(page.getByText('520 open alerts at all sites')).toBeVisible();
-    await raiseAlerts({ ...gym, zones: [await createZone(gym.manager, gym.site)] });
+test('Acknowledge all covers unloaded alerts and spares one that arrives meanwhile', async ({
+  page,
+}) => {
+  const gym = await createGym({ zoneNames: [...'ABCDEFGHIJ'] });
+  await raiseAlerts(gym, { windowStart: '00:00', windowEnd: '13:00', intervalMin: 15 });
+  await openAlerts(page, gym.manager);
+  await getButton(page, 'Acknowledge all').click();
+  await expect(page.getByText('520 open alerts at all sites')).toBeVisible();
+  await raiseAlerts({ ...gym, zones: [await createZone(gym.manager, gym.site)] });
 
-    await closeSheetWith(page, 'Acknowledge 520 alerts');
+  await closeSheetWith(page, 'Acknowledge 520 alerts');
 
-    await expect(getRadio(page, 'Open · 1')).toBeVisible();
-    await expect(getCard(page, 'Lobby')).toBeVisible();
-  },
-);
+  await expect(getRadio(page, 'Open · 1')).toBeVisible();
+  await expect(getCard(page, 'Lobby')).toBeVisible();
+});
 
 test('Acknowledge all stays within the site filter', async ({ page }) => {
   const { manager } = await raiseAlertsAtTwoSites();

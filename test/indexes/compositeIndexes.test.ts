@@ -8,7 +8,7 @@ import {
 } from '../support/backend/emulatorProjects';
 
 // The emulator enforces no index, but reports the index of each query that it has executed. This
-// file therefore runs after the backend and browser tests, on the same emulator.
+// file therefore runs after the backend tests and after the browser tests, on the same emulator.
 
 function convertToDefinition({ name, queryScope, fields }) {
   // A definition omits the trailing __name__ when it has the direction of the field before it.

@@ -1,8 +1,22 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { PROJECT_ID } from '../../../dev/environment';
+import { requestFirestoreEmulator } from '../backend/emulatorProjects';
 
 export { expect };
 
 export const test = baseTest.extend({
+  /** The emulator scans a whole collection for each query, so earlier records would slow a test. */
+  emptyDatabase: [
+    async ({ page }, runTest) => {
+      await requestFirestoreEmulator('DELETE', `${PROJECT_ID}/databases/(default)/documents`);
+      await runTest();
+      // Unloading the app ends its listeners, which the emulator would otherwise keep evaluating.
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await page.context().setOffline(false);
+      await page.goto('about:blank');
+    },
+    { auto: true },
+  ],
   /** Fails the test when the app throws an uncaught error. */
   page: async ({ page }, runTest) => {
     const uncaughtErrors = [];
