@@ -8,7 +8,7 @@ import {
   type Site,
   type Zone,
 } from '@tidystamp/domain';
-import { getOwnedRecord, getOwnedRecords } from '@tidystamp/functions/database/reads';
+import { getOwnedRecords } from '@tidystamp/functions/database/reads';
 import { markOverdueSlots } from '@tidystamp/functions/slots/markOverdueSlots';
 import { syncScheduleSlots } from '@tidystamp/functions/slots/syncScheduleSlots';
 import { subHours } from 'date-fns/subHours';
