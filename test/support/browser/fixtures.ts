@@ -4,24 +4,26 @@ import { requestFirestoreEmulator } from '../backend/emulatorProjects';
 
 export { expect };
 
+/** Ends the app's listeners, which the emulator keeps evaluating when a page is only closed. */
+async function unloadApp(page) {
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().setOffline(false);
+  await page.goto('about:blank');
+}
+
 export const test = baseTest.extend({
-  /** The emulator scans a whole collection for each query, so earlier records would slow a test. */
-  emptyDatabase: [
-    async ({ page }, runTest) => {
-      await requestFirestoreEmulator('DELETE', `${PROJECT_ID}/databases/(default)/documents`);
-      await runTest();
-      // Unloading the app ends its listeners, which the emulator would otherwise keep evaluating.
-      await page.unrouteAll({ behavior: 'ignoreErrors' });
-      await page.context().setOffline(false);
-      await page.goto('about:blank');
-    },
-    { auto: true },
-  ],
-  /** Fails the test when the app throws an uncaught error. */
+  /** Starts on an empty database, and fails the test when the app throws an uncaught error. */
   page: async ({ page }, runTest) => {
+    // The emulator scans a whole collection for each query, so earlier records would slow the test.
+    await requestFirestoreEmulator('DELETE', `${PROJECT_ID}/databases/(default)/documents`);
     const uncaughtErrors = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
+    const recordError = (error) => uncaughtErrors.push(error.stack);
+
+    page.on('pageerror', recordError);
     await runTest(page);
+    page.off('pageerror', recordError);
+
+    await unloadApp(page);
     expect(uncaughtErrors).toEqual([]);
   },
 });
