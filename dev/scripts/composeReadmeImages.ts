@@ -7,18 +7,18 @@ const MARGIN = 24;
 
 const CAPTURES_BY_IMAGE_NAME = {
   overview: [
-    'manager/sites-content.en.light',
-    'manager/zones-content.en.light',
-    'manager/log-live.en.light',
-    'companion/today.es.light',
-    'companion/result-sent.en.light',
+    'manager/sites-content',
+    'manager/zones-content',
+    'manager/log-live',
+    'companion/today',
+    'companion/result-sent',
   ],
   features: [
-    'manager/schedule-form-preview.en.light',
-    'manager/alerts-open.es.dark',
-    'manager/issue-detail-open.en.light',
-    'manager/reports.en.dark',
-    'manager/zone-list-form-preview.en.light',
+    'manager/schedule-form-preview',
+    'manager/alerts-open',
+    'manager/issue-detail-open',
+    'manager/reports',
+    'manager/zone-list-form-preview',
   ],
 };
 
@@ -29,7 +29,7 @@ const roundedMask = Buffer.from(
 async function composeImage(imageName: string, captureNames: string[]): Promise<void> {
   const screens = await Promise.all(
     captureNames.map(async (captureName, index) => ({
-      input: await sharp(`build/screenshots/${captureName}.${SCREEN_WIDTH}.png`)
+      input: await sharp(`build/screenshots/${captureName}.en.light.${SCREEN_WIDTH}.png`)
         .composite([{ input: roundedMask, blend: 'dest-in' }])
         .toBuffer(),
       left: MARGIN + index * (SCREEN_WIDTH + MARGIN),
