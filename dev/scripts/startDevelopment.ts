@@ -1,4 +1,5 @@
 import { INVITE_APP_URL_PREFIXES } from '@tidystamp/domain';
+import { retry } from 'es-toolkit';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
@@ -37,6 +38,12 @@ function runBundler(appName: AppName, lan: boolean, signal: AbortSignal): Promis
   return once(bundler, 'exit');
 }
 
+function waitUntilServing(signal: AbortSignal): Promise<unknown> {
+  const requestStatuses = (): Promise<unknown> =>
+    Promise.all(APP_NAMES.map((appName) => fetch(`${getPreviewUrl(appName)}status`)));
+  return retry(requestStatuses, { delay: 500, signal });
+}
+
 function printInstructions({ manager, supervisor, cleaners }: SeededCompany, host: string): void {
   const phoneInstructions =
     host === LOOPBACK_HOST
@@ -52,7 +59,7 @@ function printInstructions({ manager, supervisor, cleaners }: SeededCompany, hos
   );
 
   console.log(`
-Tidystamp is running. The first page load bundles the app and takes a moment. Ctrl-C stops everything.
+Tidystamp is running. The first page load bundles the app and takes about a minute. Ctrl-C stops everything.
 
 Manager app  ${getPreviewUrl('manager')}
   Manager     ${manager.email} / ${TEST_PASSWORD}
@@ -89,8 +96,12 @@ runUntilInterrupted(async (signal) => {
     const bundlerExits = APP_NAMES.map((appName) =>
       runBundler(appName, lan, bundlerController.signal),
     );
-    printInstructions(company, backend.host);
-    await Promise.race([backend.stopped, ...bundlerExits]);
+    const firstExit = Promise.race([backend.stopped, ...bundlerExits]);
+    const instructionsPrinted = waitUntilServing(bundlerController.signal).then(() =>
+      printInstructions(company, backend.host),
+    );
+    await Promise.race([instructionsPrinted, firstExit]);
+    await firstExit;
   } finally {
     clearInterval(slotJobTimer);
     bundlerController.abort();
