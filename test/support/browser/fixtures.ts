@@ -13,19 +13,23 @@ async function unloadApp(page) {
 
 export const test = baseTest.extend({
   /** Starts on an empty database, and fails the test when the app throws an uncaught error. */
-  page: async ({ page }, runTest) => {
-    // The emulator scans a whole collection for each query, so earlier records would slow the test.
-    await requestFirestoreEmulator('DELETE', `${PROJECT_ID}/databases/(default)/documents`);
-    const uncaughtErrors = [];
-    const recordError = (error) => uncaughtErrors.push(error.stack);
+  isolatedApp: [
+    async ({ page }, runTest) => {
+      // The emulator scans a whole collection for each query, so earlier records would slow the test.
+      await requestFirestoreEmulator('DELETE', `${PROJECT_ID}/databases/(default)/documents`);
+      const uncaughtErrors = [];
+      const recordError = (error) => uncaughtErrors.push(error.stack);
 
-    page.on('pageerror', recordError);
-    await runTest(page);
-    page.off('pageerror', recordError);
+      page.on('pageerror', recordError);
+      await runTest();
+      page.off('pageerror', recordError);
 
-    await unloadApp(page);
-    expect(uncaughtErrors).toEqual([]);
-  },
+      await unloadApp(page);
+      expect(uncaughtErrors).toEqual([]);
+    },
+    // An automatic fixture runs before a beforeEach hook creates its records.
+    { auto: true },
+  ],
 });
 
 export function getButton(scope, name) {
