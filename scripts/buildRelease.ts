@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { bundleFunctions } from './bundleFunctions';
-import { assertProductionSources } from './productionSources';
+import { assertProductionSources, listEsbuildSources } from './productionSources';
 import { runExpo } from './runExpo';
 
 function printBundleSize(bundlePath: string): void {
@@ -30,9 +30,7 @@ function buildApp(appName: string): void {
 async function buildFunctions(): Promise<void> {
   await bundleFunctions();
   const bundlePath = 'build/functions/index.js';
-  // esbuild starts each module with a comment that holds its path.
-  const sourcePaths = readFileSync(bundlePath, 'utf8').match(/(?<=^\/\/ )\S+\.ts$/gm) ?? [];
-  assertProductionSources(bundlePath, sourcePaths);
+  assertProductionSources(bundlePath, listEsbuildSources(readFileSync(bundlePath, 'utf8')));
   printBundleSize(bundlePath);
 }
 

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { requestSchemas } from '@tidystamp/domain';
 import { bundleFunctions } from './bundleFunctions';
+import { assertProductionSources, listEsbuildSources } from './productionSources';
 
 const BUNDLE_PATH = path.resolve(__dirname, '../build/functions/index.js');
 
@@ -20,10 +21,9 @@ test('the production bundle exports only the callables, the invite page and the 
   );
 });
 
-test('the production bundle holds no module from dev/ or test/', async () => {
-  const bundle = await readFile(BUNDLE_PATH, 'utf8');
+test('the production bundle holds no development or test module', async () => {
+  const sourcePaths = listEsbuildSources(await readFile(BUNDLE_PATH, 'utf8'));
 
-  // esbuild precedes each module with a comment that holds its path.
-  expect(bundle.match(/^\/\/ functions\/.*/gm)).not.toBeNull();
-  expect(bundle.match(/^\/\/ (dev|test)\/.*/gm)).toBeNull();
+  expect(sourcePaths).toContain('functions/src/index.ts');
+  expect(() => assertProductionSources(BUNDLE_PATH, sourcePaths)).not.toThrow();
 });

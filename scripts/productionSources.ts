@@ -1,5 +1,10 @@
 const DEVELOPMENT_PATH_PATTERN = /(^|\/)(dev|test|testSupport|bench)\/|\.test\.tsx?$/;
 
+/** esbuild starts each module with a comment that holds its path. */
+export function listEsbuildSources(bundleText: string): string[] {
+  return bundleText.match(/(?<=^\/\/ )\S+$/gm) ?? [];
+}
+
 /** Throws when a release bundle has a module of this repository that is not production code. */
 export function assertProductionSources(bundlePath: string, sourcePaths: string[]): void {
   const ownPaths = sourcePaths.filter((sourcePath) => !sourcePath.includes('node_modules/'));

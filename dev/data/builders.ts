@@ -162,6 +162,17 @@ export function submitScan(
   return cleaner.callFunction('submitScan', buildScanRequest(zone, overrides));
 }
 
+/** Submits a scan that the server receives at `scannedAt`, without an upload delay. */
+export function submitScanAt(
+  cleaner: TestCleaner,
+  zone: Zone,
+  scannedAt: Date,
+  overrides: Partial<CallableRequest<'submitScan'>> = {},
+): Promise<ScanVerdict> {
+  const request = buildScanRequest(zone, { scannedAt: scannedAt.toISOString(), ...overrides });
+  return cleaner.createCallerAt(scannedAt)('submitScan', request);
+}
+
 /** Defaults to every day, 08:00 to 18:00, every 2 hours. Slots exist from `createdAt` on. */
 export async function createSchedule(
   manager: TestAccount,

@@ -1,20 +1,15 @@
 import type { CallFunction } from '@tidystamp/domain';
 import { CALLABLE_HANDLERS } from '@tidystamp/functions/callableHandlers';
 import type { AuthData } from '@tidystamp/functions/callables/authentication';
-import { initializeApp } from 'firebase-admin/app';
 import { EMULATOR_ENVIRONMENT } from '../backend/startBackend';
 import { PROJECT_ID } from '../environment';
 import { createDevelopmentDependencies } from '../functions/createDevelopmentDependencies';
+import { initializeAdminApp } from '../functions/initializeAdminApp';
 
 Object.assign(process.env, EMULATOR_ENVIRONMENT);
 
 /** Administrative access to the emulators from the current process. */
-export const backend = createDevelopmentDependencies(
-  initializeApp(
-    { projectId: PROJECT_ID, serviceAccountId: 'emulator@tidystamp.example' },
-    'direct',
-  ),
-);
+export const backend = createDevelopmentDependencies(initializeAdminApp(PROJECT_ID, 'direct'));
 
 export interface DirectCaller {
   callFunction: CallFunction;

@@ -3,7 +3,7 @@ import { listRecords } from '@tidystamp/functions/database/reads';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import { randomUUID } from 'node:crypto';
-import { buildScanRequest, createCleaner, generateEmail, type TestCleaner } from './builders';
+import { createCleaner, generateEmail, submitScanAt, type TestCleaner } from './builders';
 import { backend } from './directCalls';
 import { drawIssuePhoto } from './drawIssuePhoto';
 import { SAMPLE_ISSUES } from './sampleCompany';
@@ -43,8 +43,7 @@ export async function seedRejectedScans(company: SeededCompany): Promise<void> {
 
   for (const [index, tokenScanned] of [zone.tagToken, 'UnknownLabel0123456789'].entries()) {
     const scannedAt = subMinutes(new Date(), 70 + index * 45);
-    const request = buildScanRequest(zone, { tokenScanned, scannedAt: scannedAt.toISOString() });
-    await cleaner.createCallerAt(scannedAt)('submitScan', request);
+    await submitScanAt(cleaner, zone, scannedAt, { tokenScanned });
   }
 }
 

@@ -9,14 +9,14 @@ import {
   type Zone,
 } from '@tidystamp/domain';
 import { addMinutes } from 'date-fns/addMinutes';
-import { chunk, orderBy, uniqBy } from 'es-toolkit';
+import { orderBy, uniqBy } from 'es-toolkit';
 import { createHash, randomUUID } from 'node:crypto';
 import { backend } from './directCalls';
+import { writeInBatches } from './writeInBatches';
 
 const MISS_RATE = 0.04;
 const LATE_UPLOAD_RATE = 0.05;
 const LATE_UPLOAD_MINUTES = 40;
-const WRITE_BATCH_SIZE = 500;
 
 const { database } = backend;
 
@@ -88,11 +88,7 @@ export function generateScans({
 
 /** Stores past scans in bulk, with the latest scan of each zone and member. */
 export async function writeScans(scans: Scan[]): Promise<void> {
-  for (const batchScans of chunk(scans, WRITE_BATCH_SIZE)) {
-    const batch = database.firestore.batch();
-    for (const scan of batchScans) batch.set(database.scans.doc(scan.id), scan);
-    await batch.commit();
-  }
+  await writeInBatches(scans, (batch, scan) => batch.set(database.scans.doc(scan.id), scan));
 
   const newestFirst = orderBy(scans, ['scannedAt'], ['desc']);
   const batch = database.firestore.batch();

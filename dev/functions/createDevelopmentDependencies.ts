@@ -1,19 +1,18 @@
-import { FUNCTIONS_REGION } from '@tidystamp/domain';
 import { createSmtpMailSender } from '@tidystamp/functions/adapters/smtpMailSender';
 import { createDatabase } from '@tidystamp/functions/database/createDatabase';
 import type { Dependencies } from '@tidystamp/functions/dependencies';
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { getFunctionUrl } from '../backend/emulatorApi';
 import { MEDIA_DIRECTORY } from '../backend/paths';
-import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../environment';
+import { LOOPBACK_HOST, PORTS } from '../environment';
 import { createDirectoryMediaStore } from './directoryMediaStore';
 import { createInMemoryPushSender } from './inMemoryPushSender';
 
 const UNPUBLISHED_STORE_URLS = { appStoreUrl: '', playStoreUrl: '' };
 
 export function createDevelopmentDependencies(app: App): Dependencies {
-  const publicHost = process.env.PUBLIC_HOST ?? LOOPBACK_HOST;
   return {
     database: createDatabase(getFirestore(app)),
     auth: getAuth(app),
@@ -25,7 +24,7 @@ export function createDevelopmentDependencies(app: App): Dependencies {
     })),
     getCurrentTime: () => new Date(),
     getInviteSettings: () => ({
-      invitePageUrl: `http://${publicHost}:${PORTS.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/serveInvitePage`,
+      invitePageUrl: getFunctionUrl('serveInvitePage', process.env.PUBLIC_HOST),
       storeUrls: { member: UNPUBLISHED_STORE_URLS, supervisor: UNPUBLISHED_STORE_URLS },
     }),
   };

@@ -1,17 +1,14 @@
 import { datetimeField, FUNCTIONS_REGION } from '@tidystamp/domain';
 import { createFunctions } from '@tidystamp/functions/createFunctions';
 import { runSlotJob } from '@tidystamp/functions/slots/runSlotJob';
-import { initializeApp } from 'firebase-admin/app';
 import { onCall } from 'firebase-functions/https';
 import { PROJECT_ID } from '../environment';
 import { createDevelopmentDependencies } from './createDevelopmentDependencies';
+import { initializeAdminApp } from './initializeAdminApp';
 import { createInMemoryPushSender, type PushMessage } from './inMemoryPushSender';
 import { listZoneLabels } from './listZoneLabels';
 
-// With a serviceAccountId, createCustomToken does not query the cloud metadata server.
-const dependencies = createDevelopmentDependencies(
-  initializeApp({ projectId: PROJECT_ID, serviceAccountId: 'emulator@tidystamp.example' }),
-);
+const dependencies = createDevelopmentDependencies(initializeAdminApp(PROJECT_ID));
 
 async function runSlotJobAt(now: Date): Promise<{ pushMessages: PushMessage[] }> {
   const pushSender = createInMemoryPushSender();

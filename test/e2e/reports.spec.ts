@@ -7,7 +7,7 @@ import {
   createZone,
   submitScan,
 } from '../../dev/data/builders';
-import { writeZoneRecords } from '../support/backend/reportFixtures';
+import { writeZoneRecords } from '../support/backend/zoneRecords';
 import { downloadFile } from '../support/browser/downloadFile';
 import { expect, getButton, test } from '../support/browser/fixtures';
 import { openDrawerEntry, signIn } from '../support/browser/managerApp';

@@ -1,41 +1,41 @@
 import { getDayStart, getLocalDate } from '@tidystamp/domain';
 import { markOverdueSlots } from '@tidystamp/functions/slots/markOverdueSlots';
+import { subMinutes } from 'date-fns/subMinutes';
 import { range, sortBy } from 'es-toolkit';
 import {
-  buildScanRequest,
   createCleaner,
   createManager,
   createSchedule,
   createSite,
   createSupervisor,
   createZone,
+  submitScanAt,
 } from '../../dev/data/builders';
 import { backend } from '../../dev/data/directCalls';
 import { findTimeZoneAtHour } from '../../dev/data/findTimeZone';
 import { expect, test } from '../support/browser/fixtures';
 import { submitIssue } from '../support/browser/issueScreens';
-import { getIsoTimeAgo, openMemberScans } from '../support/browser/logScreens';
+import { openMemberScans } from '../support/browser/logScreens';
 import { openDrawerEntry, signIn } from '../support/browser/managerApp';
 import { expectListTitles } from '../support/browser/virtualLists';
 
 const ASSIGNED_SITE_COUNT = 35;
 
 /** Gives the site one of each record. A higher `siteIndex` makes them older. */
-async function populateSite(manager, sharedCleaner, site, siteIndex) {
+async function populateSite(manager, sharedCleaner, site, siteIndex, now) {
   const zone = await createZone(manager, site, { name: `Zone ${siteIndex}` });
-  const eventTime = getIsoTimeAgo(siteIndex);
+  const eventTime = subMinutes(now, siteIndex);
   const missedWindow = {
     windowStart: '08:00',
     windowEnd: `10:${59 - siteIndex}`,
     intervalMin: null,
   };
-  const dayStart = getDayStart(getLocalDate(new Date(), site.timeZone), site.timeZone);
+  const dayStart = getDayStart(getLocalDate(now, site.timeZone), site.timeZone);
 
   await createCleaner(manager, [site], { name: `Cleaner ${siteIndex}` });
   await createSchedule(manager, [zone], missedWindow, dayStart);
-  await submitIssue(sharedCleaner, zone, { createdAt: eventTime });
-  const callAtEventTime = sharedCleaner.createCallerAt(new Date(eventTime));
-  await callAtEventTime('submitScan', buildScanRequest(zone, { scannedAt: eventTime }));
+  await submitIssue(sharedCleaner, zone, { createdAt: eventTime.toISOString() });
+  await submitScanAt(sharedCleaner, zone, eventTime);
 }
 
 /** The organization has one more site than the supervisor. */
@@ -47,10 +47,11 @@ async function createSupervisorOfManySites() {
     sites.push(await createSite(manager, { name: `Site ${siteIndex}`, timeZone }));
   }
   const sharedCleaner = await createCleaner(manager, sites, { name: 'Ana Everywhere' });
+  const now = new Date();
   for (const [siteIndex, site] of sites.entries()) {
-    await populateSite(manager, sharedCleaner, site, siteIndex);
+    await populateSite(manager, sharedCleaner, site, siteIndex, now);
   }
-  await markOverdueSlots({ ...backend, now: new Date() });
+  await markOverdueSlots({ ...backend, now });
   // Random ids interleave the two groups of sites that the app queries.
   return createSupervisor(manager, sortBy(sites.slice(0, ASSIGNED_SITE_COUNT), ['id']));
 }

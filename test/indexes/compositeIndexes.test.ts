@@ -1,9 +1,9 @@
 import { differenceWith, isEqual, uniq } from 'es-toolkit';
+import { requestFirestoreEmulator } from '../../dev/backend/emulatorApi';
 import { PROJECT_ID } from '../../dev/environment';
 import indexConfig from '../../firestore.indexes.json';
 import {
   FUNCTIONS_TEST_PROJECT_ID,
-  requestFirestoreEmulator,
   RULES_TEST_PROJECT_ID,
 } from '../support/backend/emulatorProjects';
 

@@ -9,19 +9,14 @@ import {
   createZone,
   submitScan,
 } from '../../dev/data/builders';
-import {
-  tearDownReportFixtures,
-  createReportFixture,
-  signInClient,
-  writeZoneRecords,
-} from '../support/backend/reportFixtures';
+import { createReportFixture } from '../support/backend/reportFixtures';
+import { signInClient } from '../support/backend/serviceClients';
+import { writeZoneRecords } from '../support/backend/zoneRecords';
 import { extractPdfText } from '../support/pdf';
 import { buildReportScan, buildReportSlot } from '../support/reportRecords';
 import { readWorkbookRows } from '../support/reports';
 
 const MIDWEEK = '2026-03-09T12:00-04:00';
-
-afterAll(tearDownReportFixtures);
 
 function getCurrentWeek(site) {
   return getPresetRange('last7Days', getLocalDate(new Date(), site.timeZone));

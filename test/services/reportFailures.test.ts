@@ -1,11 +1,8 @@
 import { getFailureReason, LIMITS } from '@tidystamp/domain';
 import { REPORT_PAGE_SIZE } from '../../apps/manager/src/services/reportReads';
 import { createSite } from '../../dev/data/builders';
-import {
-  tearDownReportFixtures,
-  createReportFixture,
-  writeZoneRecords,
-} from '../support/backend/reportFixtures';
+import { createReportFixture } from '../support/backend/reportFixtures';
+import { writeZoneRecords } from '../support/backend/zoneRecords';
 import { buildReportScan } from '../support/reportRecords';
 import { readWorkbookRows } from '../support/reports';
 
@@ -19,7 +16,6 @@ beforeAll(async () => {
   await writeZoneRecords('scans', fixture.zone, scans);
 });
 afterEach(() => jest.restoreAllMocks());
-afterAll(tearDownReportFixtures);
 
 /** Returns a mock through which each request for a page of scans passes. */
 function interceptScanPages() {

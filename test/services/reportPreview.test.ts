@@ -1,11 +1,8 @@
 import { fetchChartBars } from '../../apps/manager/src/services/reportPreview';
 import { createSite, createSupervisor, createZone } from '../../dev/data/builders';
-import {
-  tearDownReportFixtures,
-  createReportFixture,
-  signInClient,
-  writeZoneRecords,
-} from '../support/backend/reportFixtures';
+import { createReportFixture } from '../support/backend/reportFixtures';
+import { signInClient } from '../support/backend/serviceClients';
+import { writeZoneRecords } from '../support/backend/zoneRecords';
 import { buildReportSlot } from '../support/reportRecords';
 
 // Far in the future, so that no other test's slot job marks the pending slots.
@@ -26,7 +23,6 @@ beforeAll(async () => {
     buildReportSlot('2090-01-05T11:00Z', 'pending'),
   ]);
 });
-afterAll(tearDownReportFixtures);
 
 async function fetchCounts(app, siteIds) {
   const bars = await fetchChartBars({ app, orgId: fixture.manager.orgId, siteIds }, RANGE, NOW);

@@ -7,22 +7,20 @@ import {
   sumSlotCounts,
 } from '@tidystamp/manager/services/slotCounts';
 import {
-  buildScanRequest,
   createCleaner,
   createManager,
   createSchedule,
   createSite,
   createSupervisor,
   createZone,
+  submitScanAt,
 } from '../../dev/data/builders';
-import { tearDownReportFixtures, signInClient } from '../support/backend/reportFixtures';
+import { signInClient } from '../support/backend/serviceClients';
 
 // The dates are in the future, so that no run of the slot job changes these slots.
 const MONDAY_MORNING = new Date('2091-01-08T07:00Z');
 const TUESDAY_NIGHT = new Date('2091-01-09T00:05Z');
 const NIGHT_SHIFT = { windowStart: '22:00', windowEnd: '02:00', endsNextDay: true };
-
-afterAll(tearDownReportFixtures);
 
 async function createDataScope(account, siteIds = null) {
   return { app: await signInClient(account), orgId: account.orgId, siteIds };
@@ -56,14 +54,9 @@ async function getFirstEmission(subscription) {
 test("counts only the valid scans of the site's current date", async () => {
   const { manager, scope, site, zone } = await createFixture();
   const cleaner = await createCleaner(manager, [site]);
-  const submitScanAt = (scannedAt, method) =>
-    cleaner.createCallerAt(new Date(scannedAt))(
-      'submitScan',
-      buildScanRequest(zone, { scannedAt, method }),
-    );
-  await submitScanAt('2091-01-08T23:59Z', 'qr');
-  await submitScanAt('2091-01-09T08:30Z', 'qr');
-  await submitScanAt('2091-01-09T08:40Z', 'manual');
+  await submitScanAt(cleaner, zone, new Date('2091-01-08T23:59Z'));
+  await submitScanAt(cleaner, zone, new Date('2091-01-09T08:30Z'));
+  await submitScanAt(cleaner, zone, new Date('2091-01-09T08:40Z'), { method: 'manual' });
 
   const counts = await fetchSiteCounts(scope, site, new Date('2091-01-09T09:00Z'));
 
@@ -93,19 +86,25 @@ test.each([
   ['while both night shifts run', '2091-01-09T00:05Z', 15],
   ['after the first night shift', '2091-01-09T02:26Z', 13],
   ['after both night shifts', '2091-01-09T04:26Z', 10],
-])('the counts and the listener cover the same slots %s', async (_description, time, expected) => {
-  const { scope, site } = await createFixture([
-    {},
-    NIGHT_SHIFT,
-    { ...NIGHT_SHIFT, windowEnd: '04:00' },
-  ]);
-  const now = new Date(time);
+])(
+  'the counts and the listener cover the same slots %s',
+  async (_description, time, expectedCount) => {
+    const { scope, site } = await createFixture([
+      {},
+      NIGHT_SHIFT,
+      { ...NIGHT_SHIFT, windowEnd: '04:00' },
+    ]);
+    const now = new Date(time);
 
-  const { totalCount } = await fetchSiteCounts(scope, site, now);
-  const slots = await getFirstEmission(subscribeToCurrentSlots(scope, site, now));
+    const { totalCount } = await fetchSiteCounts(scope, site, now);
+    const slots = await getFirstEmission(subscribeToCurrentSlots(scope, site, now));
 
-  expect([totalCount, selectCurrentSlots(slots, 'UTC', now).length]).toEqual([expected, expected]);
-});
+    expect([totalCount, selectCurrentSlots(slots, 'UTC', now).length]).toEqual([
+      expectedCount,
+      expectedCount,
+    ]);
+  },
+);
 
 test('the listener reads one day when no night shift is running', async () => {
   const { scope, site } = await createFixture();

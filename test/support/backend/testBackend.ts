@@ -1,20 +1,19 @@
 import { CALLABLE_HANDLERS } from '@tidystamp/functions/callableHandlers';
 import { listRecords } from '@tidystamp/functions/database/reads';
 import { runSlotJob } from '@tidystamp/functions/slots/runSlotJob';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { deleteApp } from 'firebase-admin/app';
 import * as logger from 'firebase-functions/logger';
+import { clearDatabase } from '../../../dev/backend/emulatorApi';
 import { createDevelopmentDependencies } from '../../../dev/functions/createDevelopmentDependencies';
-import { FUNCTIONS_TEST_PROJECT_ID, requestFirestoreEmulator } from './emulatorProjects';
+import { initializeAdminApp } from '../../../dev/functions/initializeAdminApp';
+import { FUNCTIONS_TEST_PROJECT_ID } from './emulatorProjects';
 
 // Importing this module gives each test of the file an empty database, new stand-ins and a clock
 // at `atTime('09:00')`. Handlers run in the test's process, so concurrent calls do overlap.
 
 jest.mock('firebase-functions/logger');
 
-const app = initializeApp({
-  projectId: FUNCTIONS_TEST_PROJECT_ID,
-  serviceAccountId: 'emulator@tidystamp.example',
-});
+const app = initializeAdminApp(FUNCTIONS_TEST_PROJECT_ID);
 
 /** A test may replace any property until it ends. */
 export const dependencies = createDevelopmentDependencies(app);
@@ -30,15 +29,8 @@ export function setCurrentTime(now) {
   dependencies.getCurrentTime = () => now;
 }
 
-function clearDatabase() {
-  return requestFirestoreEmulator(
-    'DELETE',
-    `${FUNCTIONS_TEST_PROJECT_ID}/databases/(default)/documents`,
-  );
-}
-
 export async function resetBackend() {
-  await clearDatabase();
+  await clearDatabase(FUNCTIONS_TEST_PROJECT_ID);
   Object.assign(dependencies, createDevelopmentDependencies(app));
   setCurrentTime(atTime('09:00'));
 }
@@ -106,7 +98,7 @@ afterEach(() => {
 });
 
 afterAll(async () => {
-  await clearDatabase();
+  await clearDatabase(FUNCTIONS_TEST_PROJECT_ID);
   await database.firestore.terminate();
   await deleteApp(app);
 });

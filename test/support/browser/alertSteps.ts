@@ -1,9 +1,9 @@
-import { FUNCTIONS_REGION, getInstant, getLocalDate } from '@tidystamp/domain';
+import { getInstant, getLocalDate } from '@tidystamp/domain';
 import { markOverdueSlots } from '@tidystamp/functions/slots/markOverdueSlots';
+import { getFunctionUrl } from '../../../dev/backend/emulatorApi';
 import { createManager, createSchedule, createSite, createZone } from '../../../dev/data/builders';
 import { backend } from '../../../dev/data/directCalls';
 import { findTimeZoneAtHour } from '../../../dev/data/findTimeZone';
-import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../../dev/environment';
 import { getButton } from './fixtures';
 
 export const LONG_ZONE_NAME =
@@ -31,8 +31,7 @@ export async function raiseAlerts({ manager, site, zones }, timing = {}) {
 
 /** Runs the slot job in the Functions emulator, and returns its pushes about `site`. */
 export async function runSlotJobAt(site, localTime) {
-  const url = `http://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/runSlotJobAt`;
-  const response = await fetch(url, {
+  const response = await fetch(getFunctionUrl('runSlotJobAt'), {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify({ data: { now: getInstantToday(site, localTime) } }),

@@ -1,6 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { PROJECT_ID } from '../../../dev/environment';
-import { requestFirestoreEmulator } from '../backend/emulatorProjects';
+import { clearDatabase } from '../../../dev/backend/emulatorApi';
 
 export { expect };
 
@@ -16,7 +15,7 @@ export const test = baseTest.extend({
   isolatedApp: [
     async ({ page }, runTest) => {
       // The emulator scans a whole collection for each query, so earlier records would slow the test.
-      await requestFirestoreEmulator('DELETE', `${PROJECT_ID}/databases/(default)/documents`);
+      await clearDatabase();
       const uncaughtErrors = [];
       const recordError = (error) => uncaughtErrors.push(error.stack);
 
