@@ -70,12 +70,18 @@ describe('pushes', () => {
     ]);
   });
 
-  test('sends one push per site and no email', async () => {
+  test('sends one push per site', async () => {
     await createSecondScheduledSite();
 
     await runSlotJobAt(atTime('12:26'));
 
     expect(getPushMessages()).toHaveLength(2);
+  });
+
+  test('sends no email beside a delivered push', async () => {
+    await runSlotJobAt(atTime('12:26'));
+
+    expect(listPushesTo(pushToken)).toHaveLength(1);
     expect(await listMail(manager.email)).toEqual([]);
   });
 
@@ -93,6 +99,7 @@ describe('pushes', () => {
 
     await runSlotJobAt(atTime('12:26'));
 
+    expect(listPushesTo(pushToken)).toHaveLength(1);
     expect(listPushesTo(supervisorToken)).toEqual([]);
     expect(await listMail(supervisor.email)).toMatchObject([
       { subject: 'Join Brightway on Tidystamp' },

@@ -174,8 +174,15 @@ describe('a change at 12:20, after a missed, an ended and a completed slot', () 
     expect(await readSlots()).toHaveLength(HISTORY.length);
   });
 
-  test('deleting removes the schedule and can be retried', async () => {
+  test('deleting removes the schedule', async () => {
     await manager.callFunction('deleteSchedule', schedule);
+
+    expect(await readCollection('schedules')).toEqual([]);
+  });
+
+  test('deleting can be retried', async () => {
+    await manager.callFunction('deleteSchedule', schedule);
+
     await manager.callFunction('deleteSchedule', schedule);
 
     expect(await readCollection('schedules')).toEqual([]);

@@ -40,11 +40,13 @@ test.each([
 });
 
 test('a failed increment does not fail the scan', async () => {
+  const revisionBefore = await readRecord('siteRevisions', site.id);
   failNextCommit('siteRevisions');
 
   const verdict = await member.callFunction('submitScan', buildScanRequest(zone));
 
   expect(verdict).toMatchObject({ valid: true });
+  expect(await readRecord('siteRevisions', site.id)).toEqual(revisionBefore);
 });
 
 test("a scan that overlaps the organization's deletion does not recreate the revision", async () => {

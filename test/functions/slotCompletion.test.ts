@@ -79,10 +79,18 @@ describe('a 10:00 to 12:00 slot with 10 minutes of grace', () => {
     });
   });
 
-  test("is not completed by a rejected scan or another zone's scan", async () => {
+  test.each([
+    [
+      'a rejected scan',
+      () => member.callFunction('submitScan', buildScanRequest(zone, { method: 'manual' })),
+    ],
+    [
+      "another zone's scan",
+      async () => submitScanAt(member, await createZone(manager, site, 'Kitchen'), atTime('11:00')),
+    ],
+  ])('is not completed by %s', async (_description, submitScan) => {
     setCurrentTime(atTime('11:00'));
-    await member.callFunction('submitScan', buildScanRequest(zone, { method: 'manual' }));
-    await submitScanAt(member, await createZone(manager, site, 'Kitchen'), atTime('11:00'));
+    await submitScan();
 
     await runSlotJobAt(atTime('12:26'));
 

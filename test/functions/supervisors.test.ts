@@ -61,14 +61,19 @@ describe('an invitation', () => {
     });
   });
 
-  test('is listed with its expiry, to its own organization only', async () => {
-    const otherManager = await createManager();
-
+  test('is listed with its expiry', async () => {
     await inviteSupervisor();
 
     expect(await listInvites()).toMatchObject([
       { email: account.email, siteIds: [site.id], expiresAt: atTime('09:00', 14).toISOString() },
     ]);
+  });
+
+  test('is not listed to another organization', async () => {
+    const otherManager = await createManager();
+
+    await inviteSupervisor();
+
     expect(await otherManager.callFunction('listSupervisorInvites')).toEqual({ invites: [] });
   });
 

@@ -16,7 +16,7 @@ import { extractPdfText } from '../support/pdf';
 import { buildReportScan, buildReportSlot } from '../support/reportRecords';
 import { readWorkbookRows } from '../support/reports';
 
-const MIDWEEK = '2026-03-09T12:00-04:00';
+const TIME_IN_RANGE = '2026-03-09T12:00-04:00';
 
 function getCurrentWeek(site) {
   return getPresetRange('last7Days', getLocalDate(new Date(), site.timeZone));
@@ -106,7 +106,7 @@ test('scans with equal timestamps across page boundaries each appear once', asyn
   await writeZoneRecords(
     'scans',
     zone,
-    memberNames.map((memberName) => buildReportScan(MIDWEEK, { memberName })),
+    memberNames.map((memberName) => buildReportScan(TIME_IN_RANGE, { memberName })),
   );
 
   const [, ...rows] = await readWorkbookRows((await generateFile({ format: 'xlsx' })).bytes);
@@ -149,7 +149,7 @@ test('several sites make one zip, with distinct files for equal site names', asy
   const { manager, site, generateFile } = await createReportFixture();
   const secondSite = await createSite(manager, { name: site.name, timeZone: 'Europe/Madrid' });
   await writeZoneRecords('scans', await createZone(manager, secondSite), [
-    buildReportScan(MIDWEEK),
+    buildReportScan(TIME_IN_RANGE),
   ]);
 
   const archive = await generateFile({ format: 'xlsx', sites: [site, secondSite] });

@@ -90,21 +90,26 @@ test('canceling during a page requests no further page', async () => {
   expect(handlePage).toHaveBeenCalledTimes(1);
 });
 
-test('progress passes through every stage and rises to 1', async () => {
+describe('progress', () => {
   const updates = [];
 
-  await fixture.generateFile(
-    { format: 'xlsx', sites: [fixture.site, fixture.site] },
-    { onProgress: (progress) => updates.push(progress) },
+  beforeAll(() =>
+    fixture.generateFile(
+      { format: 'xlsx', sites: [fixture.site, fixture.site] },
+      { onProgress: (progress) => updates.push(progress) },
+    ),
   );
 
-  const fractions = updates.map((update) => update.fraction);
-  expect([...new Set(updates.map((update) => update.stage))]).toEqual([
-    'counting',
-    'reading',
-    'building',
-    'archiving',
-  ]);
-  expect(fractions).toEqual(fractions.toSorted((first, second) => first - second));
-  expect(fractions.at(-1)).toBe(1);
+  test('passes through every stage', () => {
+    const stages = new Set(updates.map((update) => update.stage));
+
+    expect([...stages]).toEqual(['counting', 'reading', 'building', 'archiving']);
+  });
+
+  test('rises to 1', () => {
+    const fractions = updates.map((update) => update.fraction);
+
+    expect(fractions).toEqual(fractions.toSorted((first, second) => first - second));
+    expect(fractions.at(-1)).toBe(1);
+  });
 });
