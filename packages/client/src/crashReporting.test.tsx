@@ -14,11 +14,12 @@ test('does not start Sentry without a DSN', () => {
   expect(Sentry.init).not.toHaveBeenCalled();
 });
 
-test('starts Sentry with the DSN and without breadcrumbs', () => {
-  expect(getSentryOptions()).toMatchObject({
-    dsn: 'https://key@sentry.example/1',
-    maxBreadcrumbs: 0,
-  });
+test('starts Sentry with the DSN', () => {
+  expect(getSentryOptions().dsn).toBe('https://key@sentry.example/1');
+});
+
+test('records no breadcrumbs', () => {
+  expect(getSentryOptions().maxBreadcrumbs).toBe(0);
 });
 
 test.each([

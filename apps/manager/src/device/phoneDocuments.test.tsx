@@ -57,11 +57,14 @@ test('reads an asset from its downloaded file', async () => {
 });
 
 describe('renderPdf', () => {
-  test('returns the printed bytes and deletes the printed file', async () => {
-    const bytes = await phoneDocuments.renderPdf(HTML, A4);
+  test('returns the printed bytes', async () => {
+    expect(await phoneDocuments.renderPdf(HTML, A4)).toEqual(PDF_BYTES);
+  });
+
+  test('deletes the printed file', async () => {
+    await phoneDocuments.renderPdf(HTML, A4);
 
     const { uri } = await printToFileAsync.mock.results[0].value;
-    expect(bytes).toEqual(PDF_BYTES);
     expect(new File(uri).exists).toBe(false);
   });
 

@@ -36,20 +36,33 @@ test('has only the header row without scans', async () => {
   expect(await readWorkbookRows(await buildWorkbookBytes([]))).toHaveLength(1);
 });
 
-test('the date and the time are date cells', async () => {
-  const worksheet = await readWorksheet(await buildWorkbookBytes([buildReportScan(AFTERNOON)]));
+describe('the worksheet', () => {
+  let worksheet;
 
-  expect(worksheet.getCell('A2').type).toBe(ValueType.Date);
-  expect(worksheet.getCell('B2').type).toBe(ValueType.Date);
-});
+  beforeAll(async () => {
+    worksheet = await readWorksheet(await buildWorkbookBytes([buildReportScan(AFTERNOON)]));
+  });
 
-test('the header is bold, frozen and filtered, above columns of set widths', async () => {
-  const worksheet = await readWorksheet(await buildWorkbookBytes([buildReportScan(AFTERNOON)]));
+  test('holds the date and the time in date cells', () => {
+    expect(worksheet.getCell('A2').type).toBe(ValueType.Date);
+    expect(worksheet.getCell('B2').type).toBe(ValueType.Date);
+  });
 
-  expect(worksheet.getCell('F1').font.bold).toBe(true);
-  expect(worksheet.views).toMatchObject([{ state: 'frozen', ySplit: 1 }]);
-  expect(worksheet.autoFilter).toBe('A1:F2');
-  expect(worksheet.columns.filter((column) => column.isCustomWidth)).toHaveLength(6);
+  test('has a bold header', () => {
+    expect(worksheet.getCell('F1').font.bold).toBe(true);
+  });
+
+  test('freezes the header', () => {
+    expect(worksheet.views).toMatchObject([{ state: 'frozen', ySplit: 1 }]);
+  });
+
+  test('has a filter over every cell', () => {
+    expect(worksheet.autoFilter).toBe('A1:F2');
+  });
+
+  test('sets the width of every column', () => {
+    expect(worksheet.columns.filter((column) => column.isCustomWidth)).toHaveLength(6);
+  });
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { advanceTime } from '../testSupport/advanceTime';
 import { renderScreen } from '../testSupport/renderScreen';
 import { usePushTapNavigation } from './usePushTapNavigation';
 
@@ -20,7 +20,7 @@ async function tapPush(pushData) {
     records: { sites },
     deviceAdapters: { notifications },
   });
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime(100);
   return navigationActions;
 }
 

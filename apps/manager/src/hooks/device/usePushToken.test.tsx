@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 import { registerPushToken } from '../../services/pushRegistration';
+import { advanceTime } from '../../testSupport/advanceTime';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { usePushTokenRegistration, usePushTokenRelease } from './usePushToken';
 
@@ -39,9 +40,11 @@ async function waitUntilStored(text) {
   await waitFor(async () => expect(await AsyncStorage.getItem('pushTokens')).toContain(text));
 }
 
-beforeEach(() => jest.useFakeTimers());
-
-beforeEach(() => AsyncStorage.clear());
+beforeEach(async () => {
+  jest.useFakeTimers();
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});
 
 test('a refreshed token replaces the previous one', async () => {
   const { notifications, callFunction } = await renderRegistered();
@@ -96,7 +99,7 @@ test("a sign-out dismisses the account's delivered notifications", () => {
 test("registers again while the user's record does not show the token", async () => {
   const { callFunction } = await renderRegistered();
 
-  await act(() => jest.advanceTimersByTimeAsync(5_000));
+  await advanceTime(5_000);
 
   expect(callFunction).toHaveBeenCalledWith('registerPushToken', { pushToken: TOKEN });
 });

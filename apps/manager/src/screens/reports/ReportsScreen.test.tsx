@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { countRangeDays } from '@tidystamp/domain';
 import * as reportGeneration from '../../services/reportGeneration';
 import * as reportPreview from '../../services/reportPreview';
+import { NOW } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { pressButton, pressControl } from '../../testSupport/userActions';
 import { ReportsScreen } from './ReportsScreen';
@@ -11,7 +11,7 @@ const gym = { id: 'gym', name: 'Gym North', timeZone: 'UTC', archived: false };
 const harbor = { id: 'harbor', name: 'Harbor Offices', timeZone: 'UTC', archived: false };
 const reportFile = { fileName: 'Cleaning certificate.pdf' };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -50,7 +50,7 @@ test('starts with a certificate of the first active site for the last 7 days', a
   const job = await startReport(renderReports().jobs);
 
   expect(job).toMatchObject({ sites: [gym], format: 'pdf', language: 'en' });
-  expect(countRangeDays(job.range)).toBe(7);
+  expect(job.range).toEqual({ startDate: '2027-01-03', endDate: '2027-01-09' });
 });
 
 test('"All sites" leaves out deleted sites', async () => {
@@ -66,7 +66,7 @@ test('a full export preselects every site, Excel and 366 days', async () => {
   const job = await startReport(renderReports({ params: { isFullExport: true } }).jobs);
 
   expect(job).toMatchObject({ sites: [deletedSite, gym, harbor], format: 'xlsx' });
-  expect(countRangeDays(job.range)).toBe(366);
+  expect(job.range).toEqual({ startDate: '2026-01-09', endDate: '2027-01-09' });
 });
 
 test('shows the progress of a report', async () => {

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { advanceTime } from '../../testSupport/advanceTime';
 import { buildSlot, NOW, site, supervisor, zone } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { pressButton } from '../../testSupport/userActions';
@@ -46,7 +47,7 @@ test('a cached slot does not become missed while the phone is offline', async ()
 
   act(() => onlineManager.setOnline(false));
   jest.setSystemTime(new Date('2027-01-09T18:00Z'));
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await advanceTime(60_000);
 
   expect(screen.getByText('1 due now')).toBeOnTheScreen();
 });
@@ -109,7 +110,7 @@ describe('the set-up checklist', () => {
   ])('is absent %s', async (_description, records, user) => {
     renderSite(records, user);
     await screen.findByText('Lobby');
-    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    await advanceTime(1_000);
 
     expect(screen.queryByText('Set up this site')).toBeNull();
   });

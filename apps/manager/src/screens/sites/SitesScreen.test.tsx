@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { site, supervisor, zone } from '../../testSupport/records';
+import { NOW, site, supervisor, zone } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { fillField, pressButton } from '../../testSupport/userActions';
 import { SitesScreen } from './SitesScreen';
@@ -12,7 +12,7 @@ async function searchSites(searchQuery) {
   await fillField('Search sites', searchQuery);
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
 
 test('prompts for the first site when there is none', async () => {
   renderScreen(SitesScreen);

@@ -26,7 +26,10 @@ function renderWriter({ results = [], availability = 'enabled', callFunction } =
   return { ...view, nfcWriter };
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  notificationAsync.mockClear();
+});
 
 test('records a written tag with its token version', async () => {
   const { callFunction } = renderWriter({ results: ['written'] });
@@ -59,7 +62,7 @@ test.each([
 
   await screen.findByText(title);
 
-  expect(notificationAsync).toHaveBeenLastCalledWith(expectedFeedback);
+  expect(notificationAsync.mock.calls).toEqual([[expectedFeedback]]);
 });
 
 test('retries a failed record without another write', async () => {

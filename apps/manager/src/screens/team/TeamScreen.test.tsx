@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
+import { NOW } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { fillField } from '../../testSupport/userActions';
 import { TeamScreen } from './TeamScreen';
 
 const members = [
   { id: 'dan', name: 'Dan Weber', status: 'invited', lastScanAt: null },
-  { id: 'rosa', name: 'Rosa Ortega', status: 'active', lastScanAt: subMinutes(new Date(), 190) },
+  { id: 'rosa', name: 'Rosa Ortega', status: 'active', lastScanAt: subMinutes(NOW, 190) },
 ];
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
 
 test("a row shows the member's status and last scan", async () => {
   renderScreen(TeamScreen, { records: { members } });

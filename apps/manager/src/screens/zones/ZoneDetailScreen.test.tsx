@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { advanceTime } from '../../testSupport/advanceTime';
 import { buildSlot, NOW, site, supervisor, zone } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
 import { pressButton } from '../../testSupport/userActions';
@@ -30,7 +31,7 @@ test.each([
 ])('offers the actions available for %s', async (_description, options, expectedLabels) => {
   renderZone(options);
   await screen.findByText('Recent scans');
-  await act(() => jest.advanceTimersByTimeAsync(1_000));
+  await advanceTime(1_000);
 
   const labels = ACTION_LABELS.filter((name) => screen.queryByRole('button', { name }));
 

@@ -1,7 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { zone } from '../../testSupport/records';
 import { renderScreen } from '../../testSupport/renderScreen';
-import { fillField, pressButton } from '../../testSupport/userActions';
+import { fillField, pressButton, pressControl } from '../../testSupport/userActions';
 import { ZoneFormScreen } from './ZoneFormScreen';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
@@ -24,7 +24,7 @@ test('a new zone gets the type that its name suggests', async () => {
 test('a chosen type overrides the suggestion', async () => {
   const { callFunction } = renderScreen(ZoneFormScreen, { params: { siteId: 'gym' } });
   await pressButton('Type: Other');
-  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Other' }));
+  await pressControl('radio', 'Other');
 
   await saveWithName('Kitchen storage');
 
