@@ -79,5 +79,6 @@ test('a restart shows the cached sites before Auth answers', async ({ page }) =>
 
   await page.reload();
 
-  await expect(getVisibleText(page, 'Gym North')).toBeVisible();
+  // Auth abandons its request after 30 s, when an app that waits for it would show the sites too.
+  await expect(getVisibleText(page, 'Gym North')).toBeVisible({ timeout: 25_000 });
 });

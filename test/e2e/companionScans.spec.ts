@@ -1,17 +1,19 @@
 import { buildTagUri, formatTime } from '@tidystamp/domain';
 import { listRecords } from '@tidystamp/functions/database/reads';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { subMinutes } from 'date-fns/subMinutes';
-import { randomUUID } from 'node:crypto';
 import { createCleaner, createManager, createSite, createZone } from '../../dev/data/builders';
 import { backend } from '../../dev/data/directCalls';
+import { answerStandIn, getStandIn } from '../support/browser/alertSteps';
 import { openAccessLink, scanZone, signInCleaner, test } from '../support/browser/companionApp';
 import { expect, getButton, restartOffline, waitUntilStored } from '../support/browser/fixtures';
+import { openLog } from '../support/browser/logScreens';
 import { signIn } from '../support/browser/managerApp';
 import { openCard } from '../support/browser/siteScreens';
 
-async function createCompany(siteName = 'Gym North') {
+async function createCompany() {
   const manager = await createManager();
-  const site = await createSite(manager, { name: siteName });
+  const site = await createSite(manager);
   const zone = await createZone(manager, site, { name: 'East wing' });
   return { manager, site, zone, cleaner: await createCleaner(manager, [site]) };
 }
@@ -29,18 +31,17 @@ test('scans made offline reach the Log with their own times after a restart', as
   for (const [name, ageMinutes] of Object.entries({ Lobby: 50, Kitchen: 35, Stairs: 20 })) {
     scans.push({
       zone: await createZone(manager, site, { name }),
-      scannedAt: subMinutes(new Date(), ageMinutes),
+      scannedAt: startOfMinute(subMinutes(new Date(), ageMinutes)),
     });
   }
   await signIn(page, manager);
-  await openCard(page, site.name);
-  await page.getByRole('tab', { name: 'Log' }).click();
+  await openLog(page);
   await signInCleaner(companionPage, cleaner);
   await waitUntilStored(companionPage, 'Stairs');
 
   await companionPage.context().setOffline(true);
   for (const { zone, scannedAt } of scans) {
-    await companionPage.clock.setSystemTime(scannedAt.setSeconds(0));
+    await companionPage.clock.setSystemTime(scannedAt);
     await scanZone(companionPage, zone);
     await getButton(companionPage, 'Done').click();
   }
@@ -72,22 +73,19 @@ test('a tag written in the manager app reads back as the same URI in the compani
   page,
   companionPage,
 }) => {
-  // The NFC stand-in lists the tags of every organization.
-  const { manager, site, zone, cleaner } = await createCompany(`Gym ${randomUUID()}`);
+  const { manager, site, zone, cleaner } = await createCompany();
   await signIn(page, manager);
   await openCard(page, site.name);
   await openCard(page, zone.name);
   await getButton(page, 'Write NFC tag').click();
-  const antenna = page.getByRole('complementary', { name: 'NFC antenna' });
-  const [writtenUri] = (await antenna.innerText()).match(/tidystamp:\S+/);
-  await getButton(antenna, 'Blank tag').click();
+  const [writtenUri] = (await getStandIn(page, 'NFC antenna').innerText()).match(/tidystamp:\S+/);
+  await answerStandIn(page, 'NFC antenna', 'Blank tag');
   await expect(page.getByText('Tag written')).toBeVisible();
 
   await signInCleaner(companionPage, cleaner);
   await getButton(companionPage, 'Scan zone').click();
   await getButton(companionPage, 'Tap an NFC tag instead').click();
-  const reader = companionPage.getByRole('complementary', { name: 'NFC reader' });
-  await getButton(reader, `${zone.name} · ${site.name}`).click();
+  await answerStandIn(companionPage, 'NFC reader', `${zone.name} · ${site.name}`);
 
   await expect(companionPage.getByText('Sent to your manager')).toBeVisible();
   const [{ method, tokenScanned }] = await listScans(site);
@@ -112,7 +110,7 @@ test('a scan refused by a revocation uploads after a new link opens in the runni
 });
 
 test("the camera stand-in offers the emulator's labels", async ({ page }) => {
-  const { site, zone, cleaner } = await createCompany(`Gym ${randomUUID()}`);
+  const { site, zone, cleaner } = await createCompany();
   await signInCleaner(page, cleaner);
   await getButton(page, 'Scan zone').click();
 

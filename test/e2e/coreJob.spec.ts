@@ -1,6 +1,7 @@
 import { formatTime } from '@tidystamp/domain';
 import { generateEmail, TEST_PASSWORD } from '../../dev/data/builders';
 import { getChromiumLaunchOptions } from '../../dev/previews/chromium';
+import { getStandIn } from '../support/browser/alertSteps';
 import { openAppLink, test } from '../support/browser/companionApp';
 import { downloadFile } from '../support/browser/downloadFile';
 import { FAKE_CAMERA_ARGUMENTS, setCameraImage } from '../support/browser/fakeCamera';
@@ -21,7 +22,7 @@ async function submitForm(page, openButtonName, valuesByLabel, submitButtonName)
 
 async function shareAccessLink(page) {
   await getButton(page, 'Send link by WhatsApp').click();
-  const shareSheet = page.getByRole('complementary', { name: 'Share sheet' });
+  const shareSheet = getStandIn(page, 'Share sheet');
   const [inviteUrl] = (await shareSheet.locator('p').innerText()).match(/http\S+/);
   await getButton(shareSheet, 'Close').click();
   return inviteUrl;

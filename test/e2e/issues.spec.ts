@@ -25,6 +25,7 @@ async function openIssueWithPhotos(page) {
   await expect(getVisibleText(page, 'No open issues')).toBeVisible();
   await submitIssue(cleaner, zone, { sceneNames: ['leakingSink', 'wetFloor'] });
   await getIssueCards(page).click();
+  return { zone, cleaner };
 }
 
 test('the photo viewer zooms, pans and swipes by touch', async ({ page }) => {
@@ -56,19 +57,28 @@ test('the photo viewer zooms, pans and swipes by touch', async ({ page }) => {
   });
 });
 
-test('resolving moves an issue to Resolved, and stores no photo on the phone', async ({ page }) => {
+test('resolving moves an issue to Resolved', async ({ page }) => {
   await openIssueWithPhotos(page);
-  await expect(page.getByRole('button', { name: /^Photo \d of 2$/ })).toHaveCount(2);
 
   await page.getByRole('textbox', { name: 'Resolution note' }).fill('Plumber replaced the trap.');
   await getButton(page, 'Mark as resolved').click();
+
   await expect(getVisibleText(page, 'Resolved by Alex Kim')).toBeVisible();
+  await expect(getVisibleText(page, 'Plumber replaced the trap.')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getVisibleText(page, 'No open issues')).toBeVisible();
   await page.getByRole('radio', { name: 'Resolved' }).click();
-
   await expect(getIssueCards(page)).toHaveCount(1);
-  await waitUntilStored(page, 'Plumber replaced the trap.');
+});
+
+test("an issue's photos are not stored on the phone", async ({ page }) => {
+  const { zone, cleaner } = await openIssueWithPhotos(page);
+  await expect(page.getByRole('button', { name: /^Photo \d of 2$/ })).toHaveCount(2);
+
+  // A later issue in storage shows that the cache was written after the photos had loaded.
+  await submitIssue(cleaner, zone, { text: 'Out of soap.' });
+  await waitUntilStored(page, 'Out of soap.');
+
   expect(await readStorage(page)).not.toContain('data:image');
 });
 

@@ -1,5 +1,5 @@
 import { createManager } from '../../dev/data/builders';
-import { submitSignIn } from '../support/browser/accountSteps';
+import { signOut, submitSignIn } from '../support/browser/accountSteps';
 import {
   createGym,
   getPushTokens,
@@ -9,7 +9,6 @@ import {
 } from '../support/browser/alertSteps';
 import { expect, getButton, test } from '../support/browser/fixtures';
 import { openDrawerEntry, signIn } from '../support/browser/managerApp';
-import { confirmDialog } from '../support/browser/siteScreens';
 
 async function signOutOffline(page) {
   const manager = await createManager();
@@ -19,9 +18,7 @@ async function signOutOffline(page) {
   const pushTokens = await getPushTokens(manager);
   await openDrawerEntry(page, 'Settings');
   await page.context().setOffline(true);
-  await getButton(page, 'Sign out').click();
-  await confirmDialog(page, 'Sign out');
-  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await signOut(page);
   return { manager, pushTokens };
 }
 

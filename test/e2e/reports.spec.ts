@@ -56,26 +56,30 @@ test('All sites shares one zip with a certificate for each site', async ({ page 
 test("on a phone in New York, a Tokyo site's last month follows Tokyo time", async ({ page }) => {
   const manager = await createManager();
   const zone = await createZone(manager, await createSite(manager, { timeZone: 'Asia/Tokyo' }));
-  const offsetMs = 9 * 3_600_000;
-  const tokyoNow = new Date(Date.now() + offsetMs);
-  const monthStarts = [-1, 0].map(
-    (monthOffset) =>
-      Date.UTC(tokyoNow.getUTCFullYear(), tokyoNow.getUTCMonth() + monthOffset) - offsetMs,
-  );
-  const instants = monthStarts.flatMap((monthStartMs) => [monthStartMs - 1_000, monthStartMs]);
+  const instants = [
+    '2026-02-28T23:59:59+09:00',
+    '2026-03-01T00:00:00+09:00',
+    '2026-03-31T23:59:59+09:00',
+    '2026-04-01T00:00:00+09:00',
+  ];
   await writeZoneRecords(
     'scans',
     zone,
     instants.map((instant) => buildReportScan(instant)),
   );
+  // It is still March 31 in New York.
+  await page.clock.setSystemTime(new Date('2026-04-01T01:00+09:00'));
   await openReports(page, manager);
 
   await page.getByRole('radio', { name: 'Last month' }).click();
   await page.getByRole('radio', { name: 'Excel log' }).click();
   const { bytes } = await downloadFile(getButton(page, 'Create and share'));
 
-  const timeColumn = (await readWorkbookRows(bytes)).map((row) => row[1]);
-  expect(timeColumn).toEqual(['Time (Tokyo)', '00:00:00', '23:59:59']);
+  expect((await readWorkbookRows(bytes)).map((row) => row.slice(0, 2))).toEqual([
+    ['Date', 'Time (Tokyo)'],
+    ['2026-03-01', '00:00:00'],
+    ['2026-03-31', '23:59:59'],
+  ]);
 });
 
 test('a connection lost during the read gives an error and no file', async ({ page }) => {

@@ -1,9 +1,10 @@
 import { createManager, createSite, TEST_PASSWORD } from '../../dev/data/builders';
 import { backend } from '../../dev/data/directCalls';
-import { getField, getHeading, submitSignIn } from '../support/browser/accountSteps';
+import { getField, getHeading, signOut, submitSignIn } from '../support/browser/accountSteps';
+import { getPushTokens, grantNotifications } from '../support/browser/alertSteps';
 import { expect, getButton, readStorage, test, waitUntilStored } from '../support/browser/fixtures';
 import { openDrawerEntry, signIn } from '../support/browser/managerApp';
-import { confirmDialog, getCard } from '../support/browser/siteScreens';
+import { getCard } from '../support/browser/siteScreens';
 
 async function readUser({ userId }) {
   return (await backend.database.users.doc(userId).get()).data();
@@ -15,12 +16,6 @@ async function openSettings(page) {
   await signIn(page, manager);
   await openDrawerEntry(page, 'Settings');
   return manager;
-}
-
-async function signOut(page) {
-  await getButton(page, 'Sign out').click();
-  await confirmDialog(page, 'Sign out');
-  await expect(getButton(page, 'Sign in')).toBeVisible();
 }
 
 test('a language applies at once and is stored for later pushes and emails', async ({ page }) => {
@@ -57,7 +52,7 @@ test('a changed password signs in', async ({ page }) => {
   await expect(getHeading(page, 'Sites')).toBeVisible();
 });
 
-test('an offline sign-out leaves nothing of the account and stops its pushes', async ({
+test('an offline sign-out leaves the next user nothing of the account', async ({
   page,
   context,
 }) => {
@@ -65,15 +60,15 @@ test('an offline sign-out leaves nothing of the account and stops its pushes', a
     name: 'Jo Park',
     organizationName: 'Sparkle Services',
   });
-  await page.addInitScript(() => localStorage.setItem('standIn:notificationPermission', 'granted'));
+  await grantNotifications(page);
   const manager = await openSettings(page);
   await waitUntilStored(page, 'Gym North');
-  await expect.poll(() => readUser(manager)).toMatchObject({ pushTokens: [expect.any(String)] });
+  await expect.poll(() => getPushTokens(manager)).toEqual([expect.any(String)]);
 
   await context.setOffline(true);
   await signOut(page);
   await context.setOffline(false);
-  await expect.poll(() => readUser(manager)).toMatchObject({ pushTokens: [] });
+  await expect.poll(() => getPushTokens(manager)).toEqual([]);
   await submitSignIn(page, nextManager.email);
   await waitUntilStored(page, 'Sparkle Services');
 

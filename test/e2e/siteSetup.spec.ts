@@ -2,7 +2,8 @@ import { buildTagUri } from '@tidystamp/domain';
 import { range } from 'es-toolkit';
 import { createManager, createSite } from '../../dev/data/builders';
 import { backend } from '../../dev/data/directCalls';
-import { getField } from '../support/browser/accountSteps';
+import { getField, signOut } from '../support/browser/accountSteps';
+import { getStandIn } from '../support/browser/alertSteps';
 import { downloadFile } from '../support/browser/downloadFile';
 import {
   expect,
@@ -62,7 +63,7 @@ test('a site gets 30 labelled zones, a schedule and a cleaner in at most 30 taps
   await tapAndFillField(page, 'Phone', '+1 202 555 0142');
   await getButton(page, 'Save member').click();
   await getButton(page, 'Send link by WhatsApp').click();
-  await expect(page.getByRole('complementary', { name: 'Share sheet' })).toContainText('#member=');
+  await expect(getStandIn(page, 'Share sheet')).toContainText('#member=');
 
   const tapCount = await getTapCount();
   const { zones, schedules } = backend.database;
@@ -99,8 +100,7 @@ test('a dismissal leaves nothing in storage after sign-out', async ({ page }) =>
   await getButton(page, 'Back').click();
 
   await openDrawerEntry(page, 'Settings');
-  await getButton(page, 'Sign out').click();
-  await confirmDialog(page, 'Sign out');
+  await signOut(page);
 
   await expect.poll(() => readStorage(page)).not.toMatch(new RegExp(`${site.id}|isDismissed`));
 });

@@ -11,6 +11,7 @@ import {
 } from '../../dev/data/builders';
 import { backend } from '../../dev/data/directCalls';
 import { findTimeZoneAtHour } from '../../dev/data/findTimeZone';
+import { createGym } from '../support/browser/alertSteps';
 import { downloadFile } from '../support/browser/downloadFile';
 import {
   expect,
@@ -20,16 +21,10 @@ import {
   test,
   waitUntilStored,
 } from '../support/browser/fixtures';
+import { createStaffedSite } from '../support/browser/logScreens';
 import { signIn } from '../support/browser/managerApp';
 import { confirmDialog, getCard, openCard, selectMenuEntry } from '../support/browser/siteScreens';
 import { decodeQrCodes, extractPdfText, renderPdfPages } from '../support/pdf';
-
-async function createFixture({ localHour = 14 } = {}) {
-  const manager = await createManager();
-  const site = await createSite(manager, { timeZone: findTimeZoneAtHour(localHour) });
-  const zone = await createZone(manager, site);
-  return { manager, site, zone, cleaner: await createCleaner(manager, [site]) };
-}
 
 test('acceptance check 1: the first site replaces the prompt and has 0 zones', async ({ page }) => {
   await signIn(page, await createManager());
@@ -45,7 +40,7 @@ test('acceptance check 1: the first site replaces the prompt and has 0 zones', a
 test("acceptance check 2: the label PDF has the zone's name and a code of its tag URI", async ({
   page,
 }) => {
-  const { manager, zone } = await createFixture();
+  const { manager, zone } = await createStaffedSite();
   await signIn(page, manager);
   await openCard(page, 'Gym North');
   await openCard(page, 'Lobby');
@@ -57,7 +52,7 @@ test("acceptance check 2: the label PDF has the zone's name and a code of its ta
 });
 
 test('acceptance check 9: after Regenerate code, the old token is stale_code', async ({ page }) => {
-  const { manager, zone, cleaner } = await createFixture();
+  const { manager, zone, cleaner } = await createStaffedSite();
   await signIn(page, manager);
   await openCard(page, 'Gym North');
   await openCard(page, 'Lobby');
@@ -72,7 +67,7 @@ test('acceptance check 9: after Regenerate code, the old token is stale_code', a
 });
 
 test('Sites follows each change made on another phone', async ({ page }) => {
-  const { manager, site, zone, cleaner } = await createFixture();
+  const { manager, site, zone, cleaner } = await createStaffedSite();
   const card = getCard(page, 'Gym North');
   await signIn(page, manager);
   await expect(card).toContainText('No schedule');
@@ -98,15 +93,15 @@ test('Sites follows each change made on another phone', async ({ page }) => {
 });
 
 test('Sites and Zones both keep a night shift in view after midnight', async ({ page }) => {
-  const { manager, zone, cleaner } = await createFixture({ localHour: 1 });
+  const { manager, site, zones } = await createGym({ localHour: 1 });
   const nightShift = {
     windowStart: '22:00',
     windowEnd: '06:00',
     endsNextDay: true,
     intervalMin: null,
   };
-  await createSchedule(manager, [zone], nightShift, subHours(new Date(), 6));
-  await submitScan(cleaner, zone);
+  await createSchedule(manager, zones, nightShift, subHours(new Date(), 6));
+  await submitScan(await createCleaner(manager, [site]), zones[0]);
   const daySite = await createSite(manager, { name: 'Harbor', timeZone: findTimeZoneAtHour(3) });
   await createSchedule(manager, [await createZone(manager, daySite, { name: 'Kitchen' })]);
 
@@ -121,7 +116,7 @@ test('Sites and Zones both keep a night shift in view after midnight', async ({ 
 test("offline the morning after, Sites shows yesterday's counts as yesterday's", async ({
   page,
 }) => {
-  const { manager, zone, cleaner } = await createFixture();
+  const { manager, zone, cleaner } = await createStaffedSite();
   await createSchedule(manager, [zone], { intervalMin: null });
   await submitScan(cleaner, zone);
   await signIn(page, manager);
@@ -136,7 +131,7 @@ test("offline the morning after, Sites shows yesterday's counts as yesterday's",
 });
 
 test('archiving a zone from its form returns to a site without it', async ({ page }) => {
-  await signIn(page, (await createFixture()).manager);
+  await signIn(page, (await createStaffedSite()).manager);
   await openCard(page, 'Gym North');
   await openCard(page, 'Lobby');
   await selectMenuEntry(page, 'Edit zone');
@@ -150,7 +145,7 @@ test('archiving a zone from its form returns to a site without it', async ({ pag
 });
 
 test('deleting a site returns to Sites without it', async ({ page }) => {
-  await signIn(page, (await createFixture()).manager);
+  await signIn(page, (await createStaffedSite()).manager);
   await openCard(page, 'Gym North');
 
   await selectMenuEntry(page, 'Delete site');

@@ -1,7 +1,8 @@
 import { backend } from '../../../dev/data/directCalls';
 import { generateEmail, TEST_PASSWORD } from '../../../dev/data/builders';
-import { getButton } from './fixtures';
+import { expect, getButton } from './fixtures';
 import { getManagerTranslator, MANAGER_URL } from './managerApp';
+import { confirmDialog } from './siteScreens';
 
 export const LONG_PERSON_NAME =
   'María de los Ángeles Guadalupe Fernández de Córdoba y Villavicencio Santiesteban';
@@ -24,6 +25,13 @@ export async function submitSignIn(
   await getField(page, t('auth.email')).fill(email);
   await getField(page, t('auth.password')).fill(password);
   await getButton(page, t('auth.signIn')).click();
+}
+
+/** From Settings to the Sign in form. */
+export async function signOut(page) {
+  await getButton(page, 'Sign out').click();
+  await confirmDialog(page, 'Sign out');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
 }
 
 /** Starts the app from an invite link. A change of the fragment alone would not reload the page. */

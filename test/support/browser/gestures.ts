@@ -23,11 +23,11 @@ async function moveFingers(locator, fingerPaths) {
   await session.detach();
 }
 
-/** Moves two fingers from `startDistance` to `endDistance` apart, around the element's center. */
-export function pinchElement(locator, { startDistance = 60, endDistance = 280 } = {}) {
+/** Moves two fingers from 60 to 280 pixels apart, around the element's center. */
+export function pinchElement(locator) {
   return moveFingers(locator, [
-    [-startDistance / 2, -endDistance / 2],
-    [startDistance / 2, endDistance / 2],
+    [-30, -140],
+    [30, 140],
   ]);
 }
 

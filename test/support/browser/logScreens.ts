@@ -1,15 +1,13 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { createCleaner, createManager, createSite, createZone } from '../../../dev/data/builders';
-import { findTimeZoneAtHour } from '../../../dev/data/findTimeZone';
+import { createCleaner } from '../../../dev/data/builders';
+import { createGym } from './alertSteps';
 import { getManagerTranslator, openDrawerEntry } from './managerApp';
 import { openCard } from './siteScreens';
 
 /** "Gym North", where it is 14:xx now, with the zone "Lobby" and the cleaner "Rosa Ortega". */
 export async function createStaffedSite(language = 'en') {
-  const manager = await createManager({ language });
-  const site = await createSite(manager, { timeZone: findTimeZoneAtHour(14) });
-  const zone = await createZone(manager, site);
-  return { manager, site, zone, cleaner: await createCleaner(manager, [site]) };
+  const { manager, site, zones } = await createGym({ language });
+  return { manager, site, zone: zones[0], cleaner: await createCleaner(manager, [site]) };
 }
 
 export function getIsoTimeAgo(ageMinutes) {
