@@ -16,6 +16,7 @@ import { saveMember } from './members/saveMember';
 import { sendInviteEmail } from './members/sendInviteEmail';
 import { setMemberDisabled } from './members/setMemberDisabled';
 import { submitScan } from './scans/submitScan';
+import { submitScans } from './scans/submitScans';
 import { deleteSchedule } from './schedules/deleteSchedule';
 import { saveSchedule } from './schedules/saveSchedule';
 import { archiveSite } from './sites/archiveSite';
@@ -50,6 +51,7 @@ export const CALLABLE_HANDLERS: { [Name in CallableName]: CallableHandler<Name> 
   sendInviteEmail,
   setMemberDisabled,
   submitScan,
+  submitScans,
   deleteSchedule,
   saveSchedule,
   archiveSite,

@@ -20,7 +20,7 @@ import {
 
 const PUBLIC_CALLABLES = ['getSupervisorInvite', 'issueMemberToken', 'unregisterPushToken'];
 const ACCOUNT_CALLABLES = ['createOrganization', 'acceptSupervisorInvite', 'deleteAccount'];
-const MEMBER_CALLABLES = ['getMemberAssignments', 'submitScan', 'submitIssue'];
+const MEMBER_CALLABLES = ['getMemberAssignments', 'submitScan', 'submitScans', 'submitIssue'];
 const USER_CALLABLES = ['registerPushToken', 'getIssuePhotoUrls', 'resolveIssue'];
 const MANAGER_CALLABLES = Object.keys(requestSchemas).filter(
   (name) =>
@@ -66,6 +66,7 @@ async function createRequestFixture() {
     issueMemberToken: { inviteCode: member.inviteCode },
     getMemberAssignments: {},
     submitScan: buildScanRequest(zone),
+    submitScans: { scans: [buildScanRequest(zone)] },
     saveSchedule: schedule,
     deleteSchedule: { scheduleId: schedule.scheduleId },
     acknowledgeAlerts: { slotIds: [slot.id] },

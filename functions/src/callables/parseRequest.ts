@@ -9,7 +9,7 @@ import { ValidationError } from 'yup';
 import { createCallableError } from './callableError';
 
 const MAX_VALUE_LENGTH = 40;
-const REDACTED_PARAMETER_PATTERN = /^(inviteCode|tokenScanned|pushToken|photos|request)/;
+const REDACTED_PARAMETER_PATTERN = /\b(inviteCode|tokenScanned|pushToken|photos|request)/;
 
 function describeValue(parameterName: string, value: unknown): string {
   if (Array.isArray(value)) return `an array of length ${value.length}`;

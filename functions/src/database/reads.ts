@@ -1,3 +1,5 @@
+import { MAX_FILTER_VALUES } from '@tidystamp/domain';
+import { chunk, uniq } from 'es-toolkit';
 import type {
   CollectionReference,
   DocumentReference,
@@ -100,6 +102,20 @@ export async function listRecords<RecordType>(
 ): Promise<RecordType[]> {
   const { docs } = await (transaction ? transaction.get(query) : query.get());
   return docs.map((snapshot) => snapshot.data());
+}
+
+/** An `in` query for any number of `values`. */
+export async function querySnapshotsByValues<RecordType>(
+  query: Query<RecordType>,
+  fieldName: keyof RecordType & string,
+  values: readonly unknown[],
+): Promise<DocumentSnapshot<RecordType>[]> {
+  const results = await Promise.all(
+    chunk(uniq(values), MAX_FILTER_VALUES).map((group) =>
+      query.where(fieldName, 'in', group).get(),
+    ),
+  );
+  return results.flatMap(({ docs }) => docs);
 }
 
 export async function countRecords<RecordType>(query: Query<RecordType>): Promise<number> {

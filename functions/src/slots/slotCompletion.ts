@@ -12,7 +12,7 @@ function precedesCreditedScan(scan: Scan, { scanId, scannedAt }: Slot): boolean 
 }
 
 /** Credits `slot` to a scan that lies in it. Null when that scan or an earlier one is credited. */
-export function getCompletionChanges(slot: Slot, scan: Scan): Partial<Slot> | null {
+function getCompletionChanges(slot: Slot, scan: Scan): Partial<Slot> | null {
   if (!precedesCreditedScan(scan, slot)) return null;
   return {
     status: 'done',
@@ -44,7 +44,7 @@ export async function listScansDuringSlots(
   return scans.filter(({ valid }) => valid).reverse();
 }
 
-/** Credits `slot` to the first matching scan of `listScansDuringSlots`, if there is one. */
+/** Credits `slot` to the first scan that lies in it. `scans` must be valid, and oldest first. */
 export function findCompletionChanges(slot: Slot, scans: readonly Scan[]): Partial<Slot> | null {
   const firstScan = scans.find(
     ({ zoneId, scannedAt }) => zoneId === slot.zoneId && isScanInSlot(scannedAt, slot),

@@ -68,6 +68,7 @@ interface CallableResponses {
   };
   getMemberAssignments: MemberAssignments;
   submitScan: ScanVerdict;
+  submitScans: { verdicts: (ScanVerdict & { clientScanId: string })[] };
   getIssuePhotoUrls: { urls: string[] };
 }
 

@@ -19,3 +19,6 @@ export const LIMITS = {
   reportDays: 366,
   reportScans: 200_000,
 } as const;
+
+/** Firestore's limit for the values of `in` and `array-contains-any`. */
+export const MAX_FILTER_VALUES = 30;

@@ -19,6 +19,15 @@ export function createCallError(code, reason) {
   });
 }
 
+export const VALID_VERDICT = { valid: true, rejectReason: null };
+
+/** A `callFunction` that answers each item of a request with the result of `judgeItem`. */
+export function createFakeServer(judgeItem = () => VALID_VERDICT) {
+  const judgeScan = (scan) => ({ clientScanId: scan.clientScanId, ...judgeItem(scan) });
+  return async (name, request) =>
+    name === 'submitScans' ? { verdicts: request.scans.map(judgeScan) } : judgeItem(request);
+}
+
 function createMemoryStorage(storedValues) {
   return {
     getAllKeys: jest.fn(async () => [...storedValues.keys()]),

@@ -1,4 +1,9 @@
-import { convertToRecord, type CollectionName, type RecordsByCollection } from '@tidystamp/domain';
+import {
+  convertToRecord,
+  MAX_FILTER_VALUES,
+  type CollectionName,
+  type RecordsByCollection,
+} from '@tidystamp/domain';
 import { chunk, uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { FirebaseApp } from 'firebase/app';
@@ -16,9 +21,6 @@ import {
   type QuerySnapshot,
 } from 'firebase/firestore';
 import { combineSubscriptions, mapSubscription, type Subscription } from './subscription';
-
-/** Firestore's limit for the values of `in` and `array-contains-any`. */
-export const MAX_FILTER_VALUES = 30;
 
 export interface DataScope {
   app: FirebaseApp;

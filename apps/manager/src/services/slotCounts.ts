@@ -2,6 +2,7 @@ import {
   getInstantRange,
   getLocalDate,
   getOverdueCutoff,
+  MAX_FILTER_VALUES,
   type LocalDate,
   type Site,
   type Slot,
@@ -10,7 +11,7 @@ import { chunk, groupBy, sortBy } from 'es-toolkit/array';
 import { sum, sumBy } from 'es-toolkit/math';
 import { startAfter, where, type QueryConstraint } from 'firebase/firestore';
 import { buildRunningWindowConstraints } from './currentSlots';
-import { countRecords, fetchRecords, MAX_FILTER_VALUES, type DataScope } from './scopedQueries';
+import { countRecords, fetchRecords, type DataScope } from './scopedQueries';
 
 export interface SlotCounts {
   doneCount: number;

@@ -23,6 +23,7 @@ import {
 import { scheduleSchema } from './scheduleSchema';
 
 export const MAX_ACKNOWLEDGED_SLOTS_PER_REQUEST = 500;
+export const MAX_SCANS_PER_REQUEST = 100;
 
 const emptySchema = object({});
 const zoneIdSchema = object({ zoneId: idField });
@@ -34,6 +35,14 @@ const pushTokenSchema = object({
 const zoneSchema = zoneIdSchema.shape({
   name: nameField,
   type: exactStringField.oneOf(ZONE_TYPES),
+});
+const scanSchema = object({
+  clientScanId: idField,
+  tokenScanned: exactStringField.max(200),
+  method: exactStringField.max(20),
+  scannedAt: datetimeField,
+  sentAt: optionalDatetimeField,
+  memberId: optionalIdField,
 });
 
 /** The request schema of each callable. A form validates with the schema of its callable. */
@@ -94,13 +103,12 @@ export const requestSchemas = {
   issueMemberToken: inviteCodeSchema,
   getMemberAssignments: emptySchema,
 
-  submitScan: object({
-    clientScanId: idField,
-    tokenScanned: exactStringField.max(200),
-    method: exactStringField.max(20),
-    scannedAt: datetimeField,
-    sentAt: optionalDatetimeField,
-    memberId: optionalIdField,
+  submitScan: scanSchema,
+  submitScans: object({
+    scans: array(scanSchema.required('required'))
+      .required('required')
+      .min(1)
+      .max(MAX_SCANS_PER_REQUEST),
   }),
 
   saveSchedule: scheduleSchema,

@@ -1,10 +1,8 @@
-import { createTestPhone } from '../../testSupport/createTestPhone';
+import { createFakeServer, createTestPhone } from '../../testSupport/createTestPhone';
 import storedItemsV1 from '../../testSupport/storedItems.v1.json';
 
 function createAcceptedPhone() {
-  return createTestPhone({
-    callFunction: jest.fn(async () => ({ valid: true, rejectReason: null })),
-  });
+  return createTestPhone({ callFunction: jest.fn(createFakeServer()) });
 }
 
 test('uploads items that were stored in format version 1', async () => {

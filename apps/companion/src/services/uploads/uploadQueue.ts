@@ -9,7 +9,7 @@ import {
   writeItem,
   type KeyValueStorage,
 } from './itemStorage';
-import { submitItem, type SubmissionDependencies } from './submitItem';
+import { submitItems, type SubmissionDependencies } from './submitItems';
 import type { IssueItem, ScanItem, UploadItem, UploadStatus } from './uploadItems';
 import { createUploadScheduler } from './uploadScheduler';
 
@@ -60,7 +60,7 @@ function isExpired({ status, statusChangedAtMs }: UploadItem, nowMs: number): bo
 export function createUploadQueue(dependencies: QueueDependencies): UploadQueue {
   const { memberId, storage, photoStore, clock, canUpload, reportError } = dependencies;
   const itemsById = new Map<string, UploadItem>();
-  const scheduler = createUploadScheduler({ clock, canUpload, uploadItem });
+  const scheduler = createUploadScheduler({ clock, canUpload, uploadBatch });
   const mutex = new Mutex();
   const store = createStore<UploadState>(() => ({
     loadStatus: 'loading',
@@ -125,21 +125,23 @@ export function createUploadQueue(dependencies: QueueDependencies): UploadQueue 
     await Promise.all(item.photoNames.map((name) => photoStore.deletePhoto(name)));
   }
 
-  async function uploadItem(item: UploadItem): Promise<boolean> {
-    const submittedItem = await submitItem(item, dependencies);
-    if (submittedItem) {
-      const updatedItem = { ...submittedItem, statusChangedAtMs: clock.getTimeMs() };
-      try {
-        await writeItem(storage, updatedItem);
-        if (updatedItem.status === 'sent') await deletePhotos(updatedItem);
-      } catch (error) {
-        // The next launch sends the stored item again, and the server ignores the duplicate.
-        reportError(error);
-      }
-      cacheItem(updatedItem);
+  async function storeStatus(submittedItem: UploadItem): Promise<void> {
+    const item = { ...submittedItem, statusChangedAtMs: clock.getTimeMs() };
+    try {
+      await writeItem(storage, item);
+      if (item.status === 'sent') await deletePhotos(item);
+    } catch (error) {
+      // The next launch sends the stored item again, and the server ignores the duplicate.
+      reportError(error);
     }
+    cacheItem(item);
+  }
+
+  async function uploadBatch(items: UploadItem[]): Promise<boolean> {
+    const submittedItems = await submitItems(items, dependencies).catch(() => null);
+    if (submittedItems) await Promise.all(submittedItems.map(storeStatus));
     schedulePublish();
-    return submittedItem !== null;
+    return submittedItems !== null;
   }
 
   function buildInitialFields(): Omit<UploadItem, 'id' | 'kind' | 'zone'> {

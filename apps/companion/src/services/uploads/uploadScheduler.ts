@@ -1,3 +1,5 @@
+import { MAX_SCANS_PER_REQUEST } from '@tidystamp/domain';
+import { chunk, differenceBy, partition } from 'es-toolkit/array';
 import type { CancelTimer, Clock } from './clock';
 import type { UploadItem } from './uploadItems';
 
@@ -5,12 +7,14 @@ const INITIAL_BACKOFF_MS = 2_000;
 const MAX_BACKOFF_MS = 120_000;
 
 type ItemKind = UploadItem['kind'];
+/** The items of one request: an issue, or one or more scans. */
+type Batch = UploadItem[];
 
 interface SchedulerDependencies {
   clock: Clock;
   canUpload: () => boolean;
-  /** Never rejects. Resolves to false when the item needs another attempt. */
-  uploadItem: (item: UploadItem) => Promise<boolean>;
+  /** Never rejects. Resolves to false when the items need another attempt. */
+  uploadBatch: (batch: Batch) => Promise<boolean>;
 }
 
 interface UploadScheduler {
@@ -23,16 +27,16 @@ interface UploadScheduler {
 }
 
 /**
- * Decides when each item is uploaded. At most one scan and one issue are in flight: an issue starts
- * only when no scan is due, and a scan never waits for an issue's photos.
+ * Decides when each item is uploaded. At most one request of each kind is in flight: an issue
+ * starts only when no scan is due, and a scan never waits for an issue's photos.
  */
 export function createUploadScheduler({
   clock,
   canUpload,
-  uploadItem,
+  uploadBatch,
 }: SchedulerDependencies): UploadScheduler {
-  const dueItems: Record<ItemKind, UploadItem[]> = { scan: [], issue: [] };
-  const activeUploads = new Map<ItemKind, { itemId: string; completion: Promise<void> }>();
+  const dueBatches: Record<ItemKind, Batch[]> = { scan: [], issue: [] };
+  const activeUploads = new Map<ItemKind, { batch: Batch; completion: Promise<void> }>();
   const backoffsByItemId = new Map<string, { delayMs: number; cancelTimer: CancelTimer }>();
 
   function scheduleRetry(item: UploadItem): void {
@@ -42,17 +46,23 @@ export function createUploadScheduler({
     backoffsByItemId.set(item.id, { delayMs, cancelTimer });
   }
 
-  async function runUpload(item: UploadItem): Promise<void> {
-    if (await uploadItem(item)) backoffsByItemId.delete(item.id);
-    else scheduleRetry(item);
-    activeUploads.delete(item.kind);
+  async function runUpload(kind: ItemKind, batch: Batch): Promise<void> {
+    if (await uploadBatch(batch)) {
+      for (const { id } of batch) backoffsByItemId.delete(id);
+    } else if (batch.length > 1) {
+      // One scan can fail a whole request, so each is attempted alone before any backoff.
+      dueBatches[kind].unshift(...chunk(batch, 1));
+    } else {
+      batch.forEach(scheduleRetry);
+    }
+    activeUploads.delete(kind);
     startDueUploads();
   }
 
   function startNextUpload(kind: ItemKind): void {
     if (activeUploads.has(kind)) return;
-    const item = dueItems[kind].shift();
-    if (item) activeUploads.set(kind, { itemId: item.id, completion: runUpload(item) });
+    const batch = dueBatches[kind].shift();
+    if (batch) activeUploads.set(kind, { batch, completion: runUpload(kind, batch) });
   }
 
   function startDueUploads(): void {
@@ -62,16 +72,18 @@ export function createUploadScheduler({
   }
 
   function enqueueItem(item: UploadItem): void {
-    dueItems[item.kind].push(item);
+    dueBatches[item.kind].push([item]);
     startDueUploads();
   }
 
   function resetSchedule(items: UploadItem[]): void {
     for (const { cancelTimer } of backoffsByItemId.values()) cancelTimer();
     backoffsByItemId.clear();
-    const idleItems = items.filter((item) => item.id !== activeUploads.get(item.kind)?.itemId);
-    dueItems.scan = idleItems.filter((item) => item.kind === 'scan');
-    dueItems.issue = idleItems.filter((item) => item.kind === 'issue');
+    const activeItems = [...activeUploads.values()].flatMap(({ batch }) => batch);
+    const idleItems = differenceBy(items, activeItems, ({ id }) => id);
+    const [scans, issues] = partition(idleItems, ({ kind }) => kind === 'scan');
+    dueBatches.scan = chunk(scans, MAX_SCANS_PER_REQUEST);
+    dueBatches.issue = chunk(issues, 1);
     startDueUploads();
   }
 

@@ -1,4 +1,10 @@
-import { getFailureReason, type CallFunction, type ErrorReason } from '@tidystamp/domain';
+import {
+  getFailureReason,
+  type CallableRequest,
+  type CallFunction,
+  type ErrorReason,
+  type ScanVerdict,
+} from '@tidystamp/domain';
 import type { PhotoStore } from '../../device/deviceAdapters';
 import type { Clock } from './clock';
 import type { IssueItem, ScanItem, UploadItem } from './uploadItems';
@@ -18,19 +24,39 @@ export interface SubmissionDependencies {
   clock: Clock;
 }
 
-async function submitScan(
-  scan: ScanItem,
-  { callFunction, clock }: SubmissionDependencies,
-): Promise<ScanItem> {
-  const { valid, rejectReason } = await callFunction('submitScan', {
+function buildScanRequest(scan: ScanItem, clock: Clock): CallableRequest<'submitScan'> {
+  return {
     clientScanId: scan.id,
     memberId: scan.memberId,
     tokenScanned: scan.tagToken,
     method: scan.method,
     scannedAt: new Date(scan.createdAtMs).toISOString(),
     sentAt: new Date(clock.getTimeMs()).toISOString(),
-  });
+  };
+}
+
+function applyVerdict(scan: ScanItem, { valid, rejectReason }: ScanVerdict): ScanItem {
   return { ...scan, status: valid ? 'sent' : 'rejected', rejectReason };
+}
+
+async function submitScan(
+  scan: ScanItem,
+  { callFunction, clock }: SubmissionDependencies,
+): Promise<ScanItem> {
+  return applyVerdict(scan, await callFunction('submitScan', buildScanRequest(scan, clock)));
+}
+
+async function submitScans(
+  scans: ScanItem[],
+  { callFunction, clock }: SubmissionDependencies,
+): Promise<ScanItem[]> {
+  const requests = scans.map((scan) => buildScanRequest(scan, clock));
+  const { verdicts } = await callFunction('submitScans', { scans: requests });
+  return scans.map((scan) => {
+    const verdict = verdicts.find(({ clientScanId }) => clientScanId === scan.id);
+    if (!verdict) throw new Error(`submitScans returned no verdict for clientScanId ${scan.id}`);
+    return applyVerdict(scan, verdict);
+  });
 }
 
 async function submitIssue(
@@ -50,17 +76,31 @@ async function submitIssue(
   return { ...issue, status: 'sent' };
 }
 
-/** Resolves to the item with its new status, or to null when the attempt must be repeated. */
-export async function submitItem(
+async function submitItem(
   item: UploadItem,
   dependencies: SubmissionDependencies,
-): Promise<UploadItem | null> {
+): Promise<UploadItem> {
   try {
     return item.kind === 'scan'
       ? await submitScan(item, dependencies)
       : await submitIssue(item, dependencies);
   } catch (error) {
     const failureReason = ITEM_REFUSAL_REASONS.find((reason) => reason === getFailureReason(error));
-    return failureReason ? { ...item, status: 'failed', failureReason } : null;
+    if (!failureReason) throw error;
+    return { ...item, status: 'failed', failureReason };
   }
+}
+
+/**
+ * Sends one item, or several scans, in one request. Resolves to the items with their new status,
+ * and rejects when the attempt must be repeated.
+ */
+export async function submitItems(
+  items: UploadItem[],
+  dependencies: SubmissionDependencies,
+): Promise<UploadItem[]> {
+  if (items.length > 1 && items.every((item) => item.kind === 'scan')) {
+    return submitScans(items, dependencies);
+  }
+  return Promise.all(items.map((item) => submitItem(item, dependencies)));
 }
