@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceAdapters } from '@tidystamp/companion/device/deviceAdapters';
 import { forwardConnectionEvents } from '../apps/forwardConnectionEvents';
 import { browserCamera, showCameraSettings } from './standIns/browserCamera';
@@ -13,6 +14,7 @@ export const deviceAdapters: DeviceAdapters = {
   camera: browserCamera,
   nfcReader: browserNfcReader,
   photoStore: browserPhotoStore,
+  uploadStorage: AsyncStorage,
   subscribeToLinks: subscribeToBrowserLinks,
   openAppSettings: showCameraSettings,
 };

@@ -18,7 +18,10 @@ async function runHeadlessTask(storedMemberId) {
   auth.authStateReady = () =>
     Promise.resolve().then(() => signInWithCustomToken(auth, storedMemberId));
   const callFunction = jest.fn(async () => ({ valid: true, rejectReason: null }));
-  defineBackgroundUploadTask({ firebaseClient: { auth, callFunction }, deviceAdapters: {} });
+  defineBackgroundUploadTask({
+    firebaseClient: { auth, callFunction },
+    deviceAdapters: { uploadStorage: AsyncStorage },
+  });
 
   const [, runTask] = defineTask.mock.lastCall;
   return { result: await runTask(), callFunction };

@@ -50,11 +50,20 @@ export interface PhotoStore {
   deletePhoto: (name: string) => Promise<void>;
 }
 
+export interface KeyValueStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
 /** The phone features that the app reaches only through an adapter from its entry point. */
 export interface DeviceAdapters {
   camera: CameraAdapter;
   nfcReader: NfcReader;
   photoStore: PhotoStore;
+  /** Holds the upload queue. */
+  uploadStorage: KeyValueStorage;
   /** Delivers the link that launched the app, once, and then each link that is opened. */
   subscribeToLinks: (onLink: (url: string) => void) => Unsubscribe;
   openAppSettings: () => Promise<void>;

@@ -28,7 +28,7 @@ export function createFakeServer(judgeItem = () => VALID_VERDICT) {
     name === 'submitScans' ? { verdicts: request.scans.map(judgeScan) } : judgeItem(request);
 }
 
-function createMemoryStorage(storedValues) {
+export function createMemoryStorage(storedValues) {
   return {
     getAllKeys: jest.fn(async () => [...storedValues.keys()]),
     multiGet: jest.fn(async (keys) => keys.map((key) => [key, storedValues.get(key) ?? null])),

@@ -48,6 +48,7 @@ function createDeviceAdapters(listeners, cameraPermission) {
       getPhotoUri: async (name) => `file:///${name}`,
       readPhoto: async () => 'base64-photo',
     },
+    uploadStorage: AsyncStorage,
     subscribeToLinks: (onLink) => {
       listeners.onLink = onLink;
       return () => {};

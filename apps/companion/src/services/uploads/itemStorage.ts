@@ -1,17 +1,10 @@
 import { attempt } from 'es-toolkit/util';
+import type { KeyValueStorage } from '../../device/deviceAdapters';
 import { issueItemSchema, scanItemSchema, type UploadItem } from './uploadItems';
 
 /** Unsent items outlive app updates: a new version must keep reading every earlier one. */
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'upload:';
-
-/** The subset of AsyncStorage that the queue uses. */
-export interface KeyValueStorage {
-  getAllKeys: () => Promise<readonly string[]>;
-  multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
-  setItem: (key: string, value: string) => Promise<void>;
-  removeItem: (key: string) => Promise<void>;
-}
 
 interface StoredItems {
   items: UploadItem[];
@@ -40,6 +33,10 @@ async function readMatchingItems(
   return { items, unreadableCount: entries.length - items.length };
 }
 
+export function isItemKey(key: string): boolean {
+  return key.startsWith(KEY_PREFIX);
+}
+
 function isMemberKey(key: string, memberId: string): boolean {
   return key.startsWith(buildItemKey(memberId, ''));
 }
@@ -52,10 +49,7 @@ export function readOtherMembersItems(
   storage: KeyValueStorage,
   memberId: string,
 ): Promise<StoredItems> {
-  return readMatchingItems(
-    storage,
-    (key) => key.startsWith(KEY_PREFIX) && !isMemberKey(key, memberId),
-  );
+  return readMatchingItems(storage, (key) => isItemKey(key) && !isMemberKey(key, memberId));
 }
 
 export function writeItem(storage: KeyValueStorage, item: UploadItem): Promise<void> {

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { reportError } from '@tidystamp/client';
 import { onIdTokenChanged, type Auth } from 'firebase/auth';
@@ -18,7 +17,7 @@ export function getUploadQueue(
     queuesByMemberId.get(memberId) ??
     createUploadQueue({
       memberId,
-      storage: AsyncStorage,
+      storage: deviceAdapters.uploadStorage,
       photoStore: deviceAdapters.photoStore,
       callFunction: createMemberCaller(firebaseClient),
       clock: systemClock,

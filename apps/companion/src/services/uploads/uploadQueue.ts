@@ -2,13 +2,8 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { sortBy } from 'es-toolkit/array';
 import { Mutex } from 'es-toolkit/promise';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import {
-  readItems,
-  readOtherMembersItems,
-  removeItem,
-  writeItem,
-  type KeyValueStorage,
-} from './itemStorage';
+import type { KeyValueStorage } from '../../device/deviceAdapters';
+import { readItems, readOtherMembersItems, removeItem, writeItem } from './itemStorage';
 import { submitItems, type SubmissionDependencies } from './submitItems';
 import type { IssueItem, ScanItem, UploadItem, UploadStatus } from './uploadItems';
 import { createUploadScheduler } from './uploadScheduler';
