@@ -3,6 +3,7 @@ import { omit, range } from 'es-toolkit';
 import { failNextCommit, interceptNextCommit } from '../support/backend/commitInterceptor';
 import {
   buildIssueRequest,
+  buildMemberRequest,
   buildScanRequest,
   createAccount,
   createBase64Image,
@@ -200,6 +201,24 @@ describe('deleteAccount', () => {
       expect(await readAllDocuments()).toEqual({});
     },
   );
+
+  test.each([
+    ['saveSite', { siteId: 'gym', name: 'Gym North', timeZone: 'UTC' }],
+    ['saveMember', buildMemberRequest([])],
+    ['inviteSupervisor', { email: 'sam@tidystamp.example', siteIds: [] }],
+  ])("leaves nothing of a %s in flight from the owner's other phone", async (name, request) => {
+    const manager = await createManager();
+    const { firestore } = database;
+    const spy = jest.spyOn(firestore, 'runTransaction').mockImplementation(async (applyChange) => {
+      spy.mockRestore();
+      await manager.callFunction('deleteAccount');
+      return firestore.runTransaction(applyChange);
+    });
+
+    await expectRefusal(manager.callFunction(name, request), 'role_not_allowed');
+
+    expect(await readAllDocuments()).toEqual({});
+  });
 
   describe('after an interruption', () => {
     let manager;

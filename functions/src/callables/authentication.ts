@@ -1,4 +1,5 @@
 import { parseMemberUid, type Member, type User } from '@tidystamp/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
 import type { Database } from '../database/createDatabase';
 import { findRecord } from '../database/reads';
@@ -40,18 +41,26 @@ export function authenticateAccount(authData: AuthData | undefined): AuthData & 
   return { ...authData, email };
 }
 
-/** A manager or a supervisor. */
-export async function authenticateUser(
-  authData: AuthData | undefined,
+/** Throws unless `authUid` belongs to an organization that is not being deleted. */
+export async function getActiveUser(
   database: Database,
+  authUid: string,
+  transaction?: Transaction,
 ): Promise<User> {
-  const { uid } = authenticateAccount(authData);
-  const user = await findRecord(database.users.doc(uid));
-  if (!user) throw createRoleError(uid, 'a user of an organization');
+  const user = await findRecord(database.users.doc(authUid), transaction);
+  if (!user) throw createRoleError(authUid, 'a user of an organization');
   if (user.deletionStartedAt) {
     throw createCallableError('organization_deleting', `orgId ${user.orgId} is being deleted`);
   }
   return user;
+}
+
+/** A manager or a supervisor. */
+export function authenticateUser(
+  authData: AuthData | undefined,
+  database: Database,
+): Promise<User> {
+  return getActiveUser(database, authenticateAccount(authData).uid);
 }
 
 export async function authenticateManager(

@@ -2,13 +2,16 @@ import { getLocalDate, type User } from '@tidystamp/domain';
 import * as logger from 'firebase-functions/logger';
 import { assertWithinLimit, createCallableError } from '../callables/callableError';
 import type { CallContext } from '../callables/defineCallable';
+import { runManagerTransaction } from '../callables/runManagerTransaction';
 import { findRecord } from '../database/reads';
 import type { MailContent } from '../dependencies';
 
-function consumeEmailQuota({ database, caller: { orgId }, now }: CallContext<User>): Promise<void> {
+function consumeEmailQuota(context: CallContext<User>): Promise<void> {
+  const { database, caller, now } = context;
+  const { orgId } = caller;
   const quotaReference = database.emailQuotas.doc(orgId);
   const utcDate = getLocalDate(now, 'UTC');
-  return database.firestore.runTransaction(async (transaction) => {
+  return runManagerTransaction(context, async (transaction) => {
     const quota = await findRecord(quotaReference, transaction);
     const emailCount = quota?.utcDate === utcDate ? quota.emailCount + 1 : 1;
     assertWithinLimit('inviteEmailsPerDay', emailCount);

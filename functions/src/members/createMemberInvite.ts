@@ -11,7 +11,7 @@ export const createMemberInvite = defineCallable(
     const { database, caller } = context;
     const member = await getOwnedRecord(database.members.doc(memberId), caller.orgId);
     const link = generateInviteLink('member', member.language, context);
-    await storeMemberInvite(database, member, link);
+    await storeMemberInvite(member, link, context);
     return link;
   },
 );

@@ -1,6 +1,7 @@
 import { authenticateManager } from '../callables/authentication';
 import { assertWithinLimit } from '../callables/callableError';
 import { defineCallable } from '../callables/defineCallable';
+import { runManagerTransaction } from '../callables/runManagerTransaction';
 import { countRecords, findOwnedRecord } from '../database/reads';
 import { validateSiteIds } from '../sites/validateSiteIds';
 
@@ -19,7 +20,7 @@ export const saveMember = defineCallable(
       siteIds: await validateSiteIds(request.siteIds, context),
     };
 
-    await database.firestore.runTransaction(async (transaction) => {
+    await runManagerTransaction(context, async (transaction) => {
       if (await findOwnedRecord(memberReference, orgId, transaction)) {
         transaction.update(memberReference, profile);
         return;

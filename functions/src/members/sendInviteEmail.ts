@@ -23,6 +23,6 @@ export const sendInviteEmail = defineCallable(
     const link = generateInviteLink('member', member.language, context);
     const content = buildMemberInviteEmail(member, organization.name, link.url);
     await deliverInviteEmail(member.email, content, context);
-    await storeMemberInvite(database, member, link);
+    await storeMemberInvite(member, link, context);
   },
 );

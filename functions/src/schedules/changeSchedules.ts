@@ -1,6 +1,7 @@
 import type { Schedule, User } from '@tidystamp/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallContext } from '../callables/defineCallable';
+import { runManagerTransaction } from '../callables/runManagerTransaction';
 import type { Database } from '../database/createDatabase';
 import { listRecords } from '../database/reads';
 import { syncMatchingSchedules, syncScheduleSlots } from '../slots/syncScheduleSlots';
@@ -28,7 +29,7 @@ export async function changeSchedules(
     context,
   );
 
-  const changedSchedules = await database.firestore.runTransaction(async (transaction) => {
+  const changedSchedules = await runManagerTransaction(context, async (transaction) => {
     const schedules = await applyChange(transaction);
     for (const schedule of schedules) {
       transaction.set(database.schedules.doc(schedule.id), {

@@ -1,5 +1,6 @@
 import { authenticateManager } from '../callables/authentication';
 import { defineCallable } from '../callables/defineCallable';
+import { runManagerTransaction } from '../callables/runManagerTransaction';
 import { getRecord } from '../database/reads';
 import { deliverInviteEmail } from '../invites/deliverInviteEmail';
 import { generateInviteLink, getInviteId } from '../invites/inviteCodes';
@@ -23,7 +24,7 @@ export const inviteSupervisor = defineCallable(
     const content = buildSupervisorInviteEmail(caller, organization.name, link.url);
     await deliverInviteEmail(email, content, context);
 
-    await database.firestore.runTransaction(async (transaction) => {
+    await runManagerTransaction(context, async (transaction) => {
       await cancelPendingInvites(database, { orgId, email }, transaction);
       const id = getInviteId(link.inviteCode);
       transaction.create(database.invites.doc(id), {

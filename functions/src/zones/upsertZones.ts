@@ -2,6 +2,7 @@ import { getNameKey, type CallableRequest, type User, type Zone } from '@tidysta
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { assertWithinLimit, createCallableError } from '../callables/callableError';
 import type { CallContext } from '../callables/defineCallable';
+import { runManagerTransaction } from '../callables/runManagerTransaction';
 import {
   assertNotArchived,
   createNotFoundError,
@@ -42,9 +43,11 @@ function assertZoneWritable(snapshot: DocumentSnapshot<Zone>, orgId: string, sit
 /** Creates or updates all of `zones`, or none. An existing zone keeps its tag token. */
 export async function upsertZones(
   { siteId, zones }: CallableRequest<'createZones'>,
-  { database, caller: { orgId } }: CallContext<User>,
+  context: CallContext<User>,
 ): Promise<void> {
-  await database.firestore.runTransaction(async (transaction) => {
+  const { database, caller } = context;
+  const { orgId } = caller;
+  await runManagerTransaction(context, async (transaction) => {
     await getUnarchivedRecord(database.sites.doc(siteId), orgId, transaction);
     const zoneIds = zones.map(({ zoneId }) => zoneId);
     const references = zoneIds.map((zoneId) => database.zones.doc(zoneId));
