@@ -1,14 +1,5 @@
-import { getFailureReason, requestSchemas } from '@tidystamp/domain';
-import {
-  EmptyState,
-  ScrollContent,
-  spacing,
-  TextField,
-  useDiscardGuard,
-  useFormSubmission,
-  useSchemaForm,
-  useToast,
-} from '@tidystamp/ui';
+import { getFailureReason } from '@tidystamp/domain';
+import { EmptyState, ScrollContent, spacing, TextField } from '@tidystamp/ui';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -16,31 +7,22 @@ import { useTranslation } from 'react-i18next';
 import { ManagerScreen } from '../../components/ManagerScreen';
 import { QueryFallback } from '../../components/QueryFallback';
 import { SubmitButton } from '../../components/SubmitButton';
-import { useCallable } from '../../hooks/queries/useCallable';
 import { useIssue } from '../../hooks/resources/useIssues';
 import { useOnlineAction } from '../../hooks/useConnection';
 import type { StackScreenProps } from '../../navigation/routeParams';
 import { IssueSummary } from './IssueSummary';
 import { PhotoGrid } from './PhotoGrid';
+import { useResolutionForm } from './useResolutionForm';
 
 export function IssueDetailScreen({ route }: StackScreenProps<'IssueDetail'>): ReactNode {
   const { issueId } = route.params;
   const { t } = useTranslation('manager');
-  const showToast = useToast();
   const requireOnline = useOnlineAction();
-  const resolveIssue = useCallable('resolveIssue');
   const issueQuery = useIssue(issueId);
   const isDenied = getFailureReason(issueQuery.failureReason) === 'role_not_allowed';
   const issue = isDenied ? null : issueQuery.data;
   const isOpen = issue?.status === 'open';
-
-  const form = useSchemaForm(requestSchemas.resolveIssue, () => ({ issueId, resolutionNote: '' }));
-  const { disableGuard } = useDiscardGuard(form.formState.isDirty && isOpen);
-  const submission = useFormSubmission(form, async (request) => {
-    await resolveIssue.mutateAsync(request);
-    disableGuard();
-    showToast(t('issues.resolvedToast'));
-  });
+  const { control, submission } = useResolutionForm(issueId, isOpen);
 
   function renderBody(): ReactNode {
     if (issue === undefined) return <QueryFallback queries={[issueQuery]} count={2} />;
@@ -62,7 +44,7 @@ export function IssueDetailScreen({ route }: StackScreenProps<'IssueDetail'>): R
         {issue.photoKeys.length > 0 && <PhotoGrid issue={issue} />}
         {isOpen && (
           <TextField
-            control={form.control}
+            control={control}
             name="resolutionNote"
             label={t('issues.note')}
             placeholder={t('issues.notePlaceholder')}

@@ -34,8 +34,12 @@ function renderDetail(overrides = {}, options = {}) {
   });
 }
 
+function findNoteField() {
+  return screen.findByLabelText('Resolution note (optional)');
+}
+
 async function resolveWithNote(note) {
-  fireEvent.changeText(await screen.findByLabelText('Resolution note (optional)'), note);
+  fireEvent.changeText(await findNoteField(), note);
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Mark as resolved' })));
 }
 
@@ -102,6 +106,19 @@ describe('detail', () => {
 
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Fixed.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['its author', 'sam', 'Called the plumber'],
+    ['no other user', 'noor', ''],
+  ])('a note on an unmounted screen returns for %s', async (_description, userId, expectedNote) => {
+    renderDetail({}, { user: { id: 'sam' } });
+    fireEvent.changeText(await findNoteField(), 'Called the plumber');
+    screen.unmount();
+
+    renderDetail({}, { user: { id: userId } });
+
+    expect(await findNoteField()).toHaveDisplayValue(expectedNote);
   });
 
   test('a note of 1,001 characters is refused with the limit', async () => {
