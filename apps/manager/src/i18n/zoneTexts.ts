@@ -61,6 +61,8 @@ export const zoneTexts = defineTranslations({
       removeInvalid_other: 'Remove {{count}} marked lines',
       errors: {
         multiple_columns: 'This line has several columns. Copy only the names.',
+        multiple_names: 'Put each zone on a line of its own.',
+        heading: 'This looks like a heading, not a zone.',
         too_long: `Use at most ${LIMITS.nameLength} characters.`,
         already_exists: 'This site already has this zone.',
         duplicate: 'This name is repeated in the list.',
@@ -126,6 +128,8 @@ export const zoneTexts = defineTranslations({
       removeInvalid_other: 'Quitar {{count}} líneas marcadas',
       errors: {
         multiple_columns: 'Esta línea tiene varias columnas. Copia solo los nombres.',
+        multiple_names: 'Escribe cada zona en su propia línea.',
+        heading: 'Esto parece un título, no una zona.',
         too_long: `Usa como máximo ${LIMITS.nameLength} caracteres.`,
         already_exists: 'Este sitio ya tiene esta zona.',
         duplicate: 'Este nombre se repite en la lista.',

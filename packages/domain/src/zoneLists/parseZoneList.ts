@@ -1,4 +1,5 @@
-import { getSearchKey, normalizeText } from '../text/normalization';
+import { normalizeText } from '../text/normalization';
+import { isColumnHeader } from './columnHeader';
 import { removeListMarkers } from './listMarkers';
 
 const LINE_BREAK = /[\r\n\v\f\u0085\u2028\u2029]/;
@@ -8,8 +9,6 @@ const QUOTED_CELL = /^[ \t]*"((?:[^"]|"")*)"[ \t,;]*$/gm;
 const BOLD_TEXT = /(\*{1,2})([^*\s][^*\r\n]*)\1/g;
 const CODE_FENCE = /^```\w*$/gm;
 const TRAILING_SEPARATORS = /[\s,;]+$/;
-const COLUMN_HEADER =
-  /^((zone|area|room|zona)s?|((zone|area|room) )?names?|nombres?( de( la)? zona)?):?$/;
 
 function unquoteCell(_quotedCell: string, cellText: string): string {
   return cellText.replace(/""/g, '"').replace(/\s+/g, ' ');
@@ -29,8 +28,7 @@ export function parseZoneList(listText: string): string[] {
     .split(LINE_BREAK)
     .map((line) => line.trim().replace(TRAILING_SEPARATORS, ''))
     .filter(Boolean);
-  const hasColumnHeader = COLUMN_HEADER.test(getSearchKey(lines[0] ?? ''));
-  return removeListMarkers(hasColumnHeader ? lines.slice(1) : lines)
+  return removeListMarkers(isColumnHeader(lines[0] ?? '') ? lines.slice(1) : lines)
     .map(collapseWhitespace)
     .filter(Boolean);
 }

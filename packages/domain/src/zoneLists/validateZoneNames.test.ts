@@ -17,6 +17,25 @@ test('marks a name of more than 80 characters', () => {
   expect(listErrors(`${'a'.repeat(80)}\n${'b'.repeat(81)}`)).toEqual([null, 'too_long']);
 });
 
-test('marks a line copied from several columns', () => {
-  expect(listErrors('Lobby\tGround floor')).toEqual(['multiple_columns']);
+test.each(['Lobby\tGround floor', 'Lobby,Ground floor', 'Lobby;1', '"Lobby","Ground floor"'])(
+  'marks the columns in %j',
+  (line) => {
+    expect(listErrors(line)).toEqual(['multiple_columns']);
+  },
+);
+
+test('marks a list that is typed on one line', () => {
+  expect(listErrors('Lobby, Kitchen, Gym')).toEqual(['multiple_names']);
+});
+
+test('accepts commas inside the names of a list', () => {
+  expect(listErrors('Restroom, 2nd floor\nOffices 1, 2, 3')).toEqual([null, null]);
+});
+
+test.each(['Ground floor:', '## Ground floor'])('marks the heading %j', (heading) => {
+  expect(listErrors(`${heading}\n#4 Lobby`)).toEqual(['heading', null]);
+});
+
+test('marks a title and the column header below it', () => {
+  expect(listErrors('Gym North\n\nZone name\nLobby')).toEqual(['heading', 'heading', null]);
 });
