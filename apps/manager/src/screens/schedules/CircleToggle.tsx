@@ -2,6 +2,9 @@ import { createStylesHook, MIN_TOUCH_SIZE, radii, Text } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+/** Seven of these fit a 320-point screen, which seven of `MIN_TOUCH_SIZE` do not. */
+const MIN_TOGGLE_WIDTH = 44;
+
 interface CircleToggleProps {
   role: 'checkbox' | 'radio';
   label: string;
@@ -45,8 +48,9 @@ const useStyles = createStylesHook((palette) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    minWidth: MIN_TOGGLE_WIDTH,
     minHeight: MIN_TOUCH_SIZE,
-    padding: 2,
+    padding: 3,
   },
   pressed: { opacity: 0.7 },
   circle: {

@@ -13,7 +13,7 @@ export function DaysField({ control }: { control: Control<ScheduleRequest> }): R
   const { field, fieldState } = useController({ control, name: 'daysOfWeek' });
   return (
     <Field label={t('schedules.form.days')} error={fieldState.error?.message}>
-      <Row style={{ marginHorizontal: -2 }}>
+      <Row justify="center" style={{ marginHorizontal: -3 }}>
         {DAYS_OF_WEEK.map((day) => (
           <CircleToggle
             key={day}
