@@ -174,6 +174,18 @@ for (const language of LANGUAGES) {
     await captureState(page, 'result-not-saved', 'result.notSaved');
   });
 
+  test(`companion scanner on Android (${language})`, async ({ page }) => {
+    await page.addInitScript(() => localStorage.setItem('standIn:nfcMode', 'continuous'));
+    await signInCleaner(page, (await createCompany(language)).cleaner);
+    await pressButton(page, 'today.scanZone');
+    await captureState(page, 'scanner-android', 'scanner.nfcReady');
+
+    await page.evaluate(() => localStorage.setItem('standIn:nfcAvailability', 'disabled'));
+    await page.reload();
+    await pressButton(page, 'today.scanZone');
+    await captureState(page, 'scanner-android-nfc-off', 'scanner.turnNfcOn');
+  });
+
   test(`companion reports (${language})`, async ({ page }) => {
     const { manager, cleaner, zones } = await createCompany(language);
     await signInCleaner(page, cleaner);

@@ -18,7 +18,7 @@ for (const language of LANGUAGES) {
 
   test(`write NFC tag (${language})`, async ({ page }) => {
     const captureState = (state) => captureScreen(page, `manager/write-tag-${state}`, language);
-    const { manager } = await createGym({ language, zoneNames: ['Lobby', LONG_ZONE_NAME] });
+    const { manager, zones } = await createGym({ language, zoneNames: ['Lobby', LONG_ZONE_NAME] });
     await signIn(page, manager);
     await openCard(page, 'Gym North');
     await openCard(page, 'Lobby');
@@ -30,6 +30,16 @@ for (const language of LANGUAGES) {
       await captureState(state);
       await getButton(page, t('common:actions.retry')).click();
     }
+
+    async function regenerateCodeFirst(route) {
+      await manager.callFunction('regenerateZoneCode', { zoneId: zones[0].id });
+      await route.continue();
+    }
+    await page.route(/recordNfcWrite/, regenerateCodeFirst, { times: 1 });
+    await answerStandIn(page, 'NFC antenna', 'Blank tag');
+    await page.getByText(t('tags.statuses.stale_code.message')).waitFor();
+    await captureState('stale-code');
+    await getButton(page, t('common:actions.retry')).click();
 
     await page.route(/recordNfcWrite/, (route) => route.abort(), { times: 1 });
     await answerStandIn(page, 'NFC antenna', 'Blank tag');

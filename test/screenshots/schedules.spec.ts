@@ -92,4 +92,15 @@ for (const language of LANGUAGES) {
     await closeSheetWith(page, t('schedules.delete'));
     await captureState('schedules-delete');
   });
+
+  test(`schedule deleted on another phone (${language})`, async ({ page }) => {
+    const { manager, site, zones } = await createGym({ language });
+    const { id: scheduleId } = await createSchedule(manager, zones);
+    await openSchedulesTab(page, { manager, site });
+    await getButton(page, t('schedules.options')).click();
+    await closeSheetWith(page, t('schedules.edit'));
+    await manager.callFunction('deleteSchedule', { scheduleId });
+    await page.getByText(t('schedules.deletedTitle')).waitFor();
+    await captureScreen(page, 'manager/schedule-form-deleted', language);
+  });
 }

@@ -11,10 +11,26 @@ const ALL_VARIANTS = [
 ];
 const DEFAULT_VARIANT = ALL_VARIANTS[3];
 
+/** Spanish has the longer texts, so only it is also captured with a larger system font. */
+const VARIANTS_BY_LANGUAGE = {
+  en: ALL_VARIANTS,
+  es: [...ALL_VARIANTS, { colorScheme: 'light', width: 360, height: 740, fontScale: 1.3 }],
+};
+
 /** The two variants that axe checks. `SCREENSHOTS=quick` captures only these. */
 const AUDITED_VARIANTS = { en: DEFAULT_VARIANT, es: ALL_VARIANTS[0] };
 
-async function applyVariant(page, { colorScheme, width, height }) {
+/** A browser has no system font size, so this zooms the elements of `Text` and `TextInput`. */
+function applyFontScale(page, fontScale) {
+  return page.evaluate((zoom) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(`[dir="auto"] { zoom: ${zoom} }`);
+    document.adoptedStyleSheets = [styleSheet];
+  }, fontScale);
+}
+
+async function applyVariant(page, { colorScheme, width, height, fontScale = 1 }) {
+  await applyFontScale(page, fontScale);
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height });
 }
@@ -34,8 +50,10 @@ async function listSeriousViolations(page) {
 /** Writes the current screen to build/screenshots in each theme and width, and audits it with axe. */
 export async function captureScreen(page, screenName, language) {
   const auditedVariant = AUDITED_VARIANTS[language];
-  for (const variant of process.env.SCREENSHOTS === 'quick' ? [auditedVariant] : ALL_VARIANTS) {
-    const fileName = `${screenName}.${language}.${variant.colorScheme}.${variant.width}.png`;
+  const isQuickRun = process.env.SCREENSHOTS === 'quick';
+  for (const variant of isQuickRun ? [auditedVariant] : VARIANTS_BY_LANGUAGE[language]) {
+    const sizeName = variant.fontScale ? 'large-text' : variant.width;
+    const fileName = `${screenName}.${language}.${variant.colorScheme}.${sizeName}.png`;
     await applyVariant(page, variant);
     await page.mouse.move(0, 0);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
