@@ -1,6 +1,6 @@
 import { countBy, range } from 'es-toolkit';
 import { Firestore, Query, WriteBatch } from 'firebase-admin/firestore';
-import { interceptNextCommit } from '../support/backend/commitInterceptor';
+import { failNextCommit, interceptNextCommit } from '../support/backend/commitInterceptor';
 import {
   createScheduleFixture,
   createNumberedZones,
@@ -28,6 +28,19 @@ test("creates tomorrow's slots at midnight", async () => {
   await runSlotJobAt(atTime('00:00', 1));
 
   expect((await readSlots()).at(-1)).toMatchObject({ localDate: '2027-03-03' });
+  expect(await readCollection('schedules')).toMatchObject([
+    { slotsGeneratedUntil: atTime('00:00', 3) },
+  ]);
+});
+
+test("completes a run that died after creating tomorrow's slots", async () => {
+  await createScheduleFixture();
+  interceptNextCommit('siteRevisions', () => failNextCommit('schedules'));
+  await runSlotJobAt(atTime('00:00', 1));
+
+  await runSlotJobAt(atTime('00:05', 1));
+
+  expect(logger.error).toHaveBeenCalledTimes(1);
   expect(await readCollection('schedules')).toMatchObject([
     { slotsGeneratedUntil: atTime('00:00', 3) },
   ]);

@@ -1,4 +1,4 @@
-import type { Slot } from '@tidystamp/domain';
+import { MAX_CLOCK_LEAD_MS, type Slot } from '@tidystamp/domain';
 import { min } from 'date-fns/min';
 import { chunk } from 'es-toolkit';
 import type { DocumentSnapshot, Query, WriteBatch } from 'firebase-admin/firestore';
@@ -33,7 +33,12 @@ async function commitSlotWrites(
   return true;
 }
 
-async function creditExistingScans(database: Database, slots: readonly Slot[]): Promise<void> {
+async function creditExistingScans(
+  plannedSlots: readonly Slot[],
+  { database, getCurrentTime }: InvocationContext,
+): Promise<void> {
+  const maxScannedAtMs = getCurrentTime().getTime() + MAX_CLOCK_LEAD_MS;
+  const slots = plannedSlots.filter(({ dueStart }) => dueStart.getTime() <= maxScannedAtMs);
   const scans = await listScansDuringSlots(database, slots);
   const references = slots
     .filter((slot) => findCompletionChanges(slot, scans))
@@ -46,8 +51,10 @@ async function creditExistingScans(database: Database, slots: readonly Slot[]): 
 /** Resolves with false when a concurrent write invalidated what it read. */
 async function attemptSync(
   scheduleId: string,
-  { database, now }: InvocationContext,
+  attemptIndex: number,
+  context: InvocationContext,
 ): Promise<boolean> {
+  const { database, now } = context;
   // The schedule is read first: a later change to its site or zones also updates the schedule.
   const scheduleSnapshot = await database.schedules.doc(scheduleId).get();
   const schedule = scheduleSnapshot.data();
@@ -59,10 +66,12 @@ async function attemptSync(
     getOwnedRecords(database.zones, schedule.zoneIds, schedule.orgId),
   ]);
   const plan = planSlots(schedule, site, zones, { startTime, now });
-  const { docs: slotSnapshots } = await database.slots
+  const slotQuery = database.slots
     .where('scheduleId', '==', scheduleId)
-    .where('dueEnd', '>', min([startTime, ...plan.slots.map(({ dueStart }) => dueStart)]))
-    .get();
+    .where('dueEnd', '>', min([startTime, ...plan.slots.map(({ dueStart }) => dueStart)]));
+  // An unchanged schedule has slots on a new day only after an interrupted call, which is a conflict.
+  const expectsStoredSlots = schedule.unappliedChangeAt !== null || attemptIndex > 0;
+  const slotSnapshots = expectsStoredSlots ? (await slotQuery.get()).docs : [];
   const storedSlots = slotSnapshots.map((snapshot) => snapshot.data());
   const { obsoleteSlotIds, newSlots } = diffSlots(
     storedSlots,
@@ -79,7 +88,7 @@ async function attemptSync(
   }
   if (!(await commitSlotWrites(database, scheduleSnapshot, slotWrites))) return false;
 
-  await creditExistingScans(database, plan.slots);
+  await creditExistingScans(plan.slots, context);
   if (slotWrites.length > 0) await incrementSiteRevision(database, site);
   const writeResult = await catchWriteConflict(
     scheduleSnapshot.ref.update(
@@ -99,7 +108,7 @@ export async function syncScheduleSlots(
   context: InvocationContext,
 ): Promise<void> {
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
-    if (await attemptSync(scheduleId, context)) return;
+    if (await attemptSync(scheduleId, attemptIndex, context)) return;
   }
   throw new Error(`scheduleId ${scheduleId} had a write conflict in ${MAX_ATTEMPT_COUNT} attempts`);
 }

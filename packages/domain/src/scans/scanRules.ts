@@ -2,7 +2,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { RejectReason, ScanMethod, Zone } from '../records';
 
 export const MAX_SCAN_AGE_MS = 72 * millisecondsInHour;
-const MAX_CLOCK_LEAD_MS = 10 * millisecondsInMinute;
+export const MAX_CLOCK_LEAD_MS = 10 * millisecondsInMinute;
 
 export interface ScanCandidate {
   method: string;
