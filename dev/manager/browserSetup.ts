@@ -6,6 +6,7 @@ import { browserNotifications } from './standIns/browserNotifications';
 import { showShareSheet } from './standIns/showShareSheet';
 
 export { browserLocalPersistence as authPersistence } from 'firebase/auth';
+export { ExitBoundary as AppWrapper } from './ExitBoundary';
 
 forwardConnectionEvents();
 

@@ -9,7 +9,7 @@ import { connectFirestoreToEmulator } from './connectFirestoreToEmulator';
 import type * as PlatformSetup from './phoneSetup';
 
 // The phone's libraries throw when a browser evaluates them, so only one set-up is loaded.
-const { authPersistence, deviceAdapters }: typeof PlatformSetup =
+const { AppWrapper, authPersistence, deviceAdapters }: typeof PlatformSetup =
   Platform.OS === 'web' ? require('./browserSetup') : require('./phoneSetup');
 
 const host = getDevelopmentHost();
@@ -23,5 +23,7 @@ const buildInfo = {
 };
 
 registerRootComponent(() => (
-  <App firebaseClient={firebaseClient} deviceAdapters={deviceAdapters} buildInfo={buildInfo} />
+  <AppWrapper>
+    <App firebaseClient={firebaseClient} deviceAdapters={deviceAdapters} buildInfo={buildInfo} />
+  </AppWrapper>
 ));
