@@ -1,13 +1,13 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { clearDatabase } from '../../../dev/backend/emulatorApi';
+import { exitApp } from '../../../dev/previews/exitApp';
 
 export { expect };
 
-/** Ends the app's listeners, which the emulator keeps evaluating when a page is only closed. */
 async function unloadApp(page) {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().setOffline(false);
-  await page.goto('about:blank');
+  await exitApp(page);
 }
 
 export const test = baseTest.extend({
