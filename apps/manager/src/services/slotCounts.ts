@@ -88,35 +88,35 @@ export async function countCurrentSlots(
   now: Date,
 ): Promise<SlotCounts> {
   const { sites, today } = group;
-  const lastSlots = await listRunningWindows(scope, group, now);
-  const windowFilters = [
-    [where('localDate', '==', today)],
-    ...lastSlots.map(({ localDate, scheduleId }) => [
-      where('localDate', '==', localDate),
-      where('scheduleId', '==', scheduleId),
-    ]),
-  ];
 
-  async function countSlots(...statusFilters: QueryConstraint[]): Promise<number> {
-    const requests = windowFilters.map((filters) =>
+  async function countWindow(filters: QueryConstraint[], expiresAtMs: number): Promise<SlotCounts> {
+    const countSlots = (...statusFilters: QueryConstraint[]): Promise<number> =>
       countRecords(narrowScope(scope, group), {
         collectionName: 'slots',
         constraints: [...filters, ...statusFilters],
-      }),
-    );
-    return sum(await Promise.all(requests));
+      });
+    const [totalCount, doneCount, missedCount] = await Promise.all([
+      countSlots(),
+      countSlots(where('status', '==', 'done')),
+      countSlots(where('status', '==', 'missed')),
+    ]);
+    return { doneCount, missedCount, totalCount, expiresAtMs };
   }
 
-  const [totalCount, doneCount, missedCount] = await Promise.all([
-    countSlots(),
-    countSlots(where('status', '==', 'done')),
-    countSlots(where('status', '==', 'missed')),
-  ]);
-  const expiresAtMs = Math.min(
-    ...sites.map(({ timeZone }) =>
-      getInstantRange({ startDate: today, endDate: today }, timeZone).end.getTime(),
-    ),
-    ...lastSlots.map((slot) => getOverdueTimeMs(slot, now)),
+  function countRunningWindow(lastSlot: Slot): Promise<SlotCounts> {
+    const { localDate, scheduleId } = lastSlot;
+    const filters = [where('localDate', '==', localDate), where('scheduleId', '==', scheduleId)];
+    return countWindow(filters, getOverdueTimeMs(lastSlot, now));
+  }
+
+  const midnightTimesMs = sites.map(({ timeZone }) =>
+    getInstantRange({ startDate: today, endDate: today }, timeZone).end.getTime(),
   );
-  return { doneCount, missedCount, totalCount, expiresAtMs };
+  const [todayCounts, runningWindowCounts] = await Promise.all([
+    countWindow([where('localDate', '==', today)], Math.min(...midnightTimesMs)),
+    listRunningWindows(scope, group, now).then((slots) =>
+      Promise.all(slots.map(countRunningWindow)),
+    ),
+  ]);
+  return sumSlotCounts([todayCounts, ...runningWindowCounts]);
 }

@@ -25,6 +25,9 @@ import type { DrawerEntryProps } from '../../navigation/routeParams';
 import { SiteCard } from './SiteCard';
 import { SummaryCard } from './SummaryCard';
 
+/** Each mounted card runs ten queries, so few are mounted outside the view. */
+const DRAW_DISTANCE = 120;
+
 export function SitesScreen({ navigation }: DrawerEntryProps<'Sites'>): ReactNode {
   const { t } = useTranslation('manager');
   const { isManager } = useAccount();
@@ -69,6 +72,7 @@ export function SitesScreen({ navigation }: DrawerEntryProps<'Sites'>): ReactNod
                 )
               : sites
           }
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={(site) => site.id}
           renderItem={({ item: site }) => (
             <SiteCard site={site} today={getLocalDate(now, site.timeZone)} />
