@@ -4,6 +4,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../scripts/runExpo';
+import { EMULATOR_LOG_PATH } from '../backend/paths';
 import { runUntilInterrupted } from '../backend/runUntilInterrupted';
 import { startBackend } from '../backend/startBackend';
 import { runSlotJobNow, TEST_PASSWORD } from '../data/builders';
@@ -102,6 +103,9 @@ runUntilInterrupted(async (signal) => {
     );
     await Promise.race([instructionsPrinted, firstExit]);
     await firstExit;
+    if (!signal.aborted) {
+      throw new Error(`A bundler or the emulators exited; see above and ${EMULATOR_LOG_PATH}`);
+    }
   } finally {
     clearInterval(slotJobTimer);
     bundlerController.abort();
