@@ -16,7 +16,7 @@ import {
   registerPushToken,
 } from '../support/backend/fixtures';
 import {
-  atTime,
+  getTestTime,
   auth,
   database,
   dependencies,
@@ -42,7 +42,7 @@ describe('createOrganization', () => {
     const { orgId } = await callFunction('createOrganization', request);
 
     expect(await readCollection('organizations')).toEqual([
-      { id: orgId, name: 'Brightway', ownerUserId: id, createdAt: atTime('09:00') },
+      { id: orgId, name: 'Brightway', ownerUserId: id, createdAt: getTestTime('09:00') },
     ]);
     expect(await readCollection('users')).toEqual([
       {
@@ -133,7 +133,7 @@ describe('deleteAccount', () => {
 
   test('requires a sign-in within the last five minutes', async () => {
     const manager = await createManager();
-    setCurrentTime(atTime('09:05:01'));
+    setCurrentTime(getTestTime('09:05:01'));
 
     await expectRefusal(manager.callFunction('deleteAccount'), 'recent_sign_in_required');
   });

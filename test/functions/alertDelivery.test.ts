@@ -10,7 +10,7 @@ import {
 } from '../support/backend/fixtures';
 import { listMail } from '../support/backend/mailInbox';
 import {
-  atTime,
+  getTestTime,
   database,
   dependencies,
   getPushMessages,
@@ -52,7 +52,7 @@ describe('pushes', () => {
       zoneIds: await createNumberedZones(manager, site, 40),
     });
 
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
     expect(listPushesTo(pushToken)).toEqual([
       {
@@ -73,13 +73,13 @@ describe('pushes', () => {
   test('sends one push per site', async () => {
     await createSecondScheduledSite();
 
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
     expect(getPushMessages()).toHaveLength(2);
   });
 
   test('sends no email beside a delivered push', async () => {
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
     expect(listPushesTo(pushToken)).toHaveLength(1);
     expect(await listMail(manager.email)).toEqual([]);
@@ -88,7 +88,7 @@ describe('pushes', () => {
   test('names a zone as it is called when the slot is missed', async () => {
     await manager.callFunction('saveZone', { ...zone, zoneId: zone.id, name: 'Reception' });
 
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
     expect(getPushMessages()[0].body).toMatch(/^Reception/);
   });
@@ -97,7 +97,7 @@ describe('pushes', () => {
     const supervisor = await createSupervisor(manager, []);
     const supervisorToken = await registerPushToken(supervisor);
 
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
     expect(listPushesTo(pushToken)).toHaveLength(1);
     expect(listPushesTo(supervisorToken)).toEqual([]);
@@ -109,11 +109,11 @@ describe('pushes', () => {
   test('sends nothing to a user with alerts off', async () => {
     await database.users.doc(manager.id).update({ pushEnabled: false });
 
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
     expect(getPushMessages()).toEqual([]);
     expect(await listMail(manager.email)).toEqual([]);
-    expect((await readSlots())[0]).toMatchObject({ notifiedAt: atTime('12:26') });
+    expect((await readSlots())[0]).toMatchObject({ notifiedAt: getTestTime('12:26') });
   });
 });
 
@@ -126,8 +126,8 @@ describe('email fallback', () => {
     async (_description, sendToManager) => {
       stubManagerPush(sendToManager);
 
-      await runSlotJobAt(atTime('12:26'));
-      await runSlotJobAt(atTime('12:31'));
+      await runSlotJobAt(getTestTime('12:26'));
+      await runSlotJobAt(getTestTime('12:31'));
 
       expect(logger.warn).toHaveBeenCalledWith(
         expect.stringContaining(manager.id),
@@ -151,7 +151,7 @@ describe('email fallback', () => {
         for (const resolvePush of pendingResolvers) resolvePush({ rejectedTokens: [] });
       });
 
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
     expect(pendingResolvers).toHaveLength(2);
     expect(logger.warn).not.toHaveBeenCalled();
@@ -160,7 +160,7 @@ describe('email fallback', () => {
   test('a rejected token is removed and counts as a failure', async () => {
     stubManagerPush(async () => ({ rejectedTokens: [pushToken] }));
 
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
     expect(await readRecord('users', manager.id)).toMatchObject({ pushTokens: [] });
     expect(await listMail(manager.email)).toHaveLength(1);
@@ -170,7 +170,7 @@ describe('email fallback', () => {
     await manager.callFunction('unregisterPushToken', { pushToken });
     await createSecondScheduledSite();
 
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
     expect(await listMail(manager.email)).toMatchObject([
       { subject: '2 missed cleanings at 2 sites', text: expect.stringContaining('Tower\nLobby') },
@@ -186,20 +186,20 @@ describe('an alert that reached nobody', () => {
     mailSpy = jest
       .spyOn(dependencies.mailSender, 'send')
       .mockRejectedValue(new Error('Injected SMTP failure'));
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
   });
 
   test('is sent by the next run', async () => {
     mailSpy.mockRestore();
 
-    await runSlotJobAt(atTime('12:31'));
+    await runSlotJobAt(getTestTime('12:31'));
 
     expect(await listMail(manager.email)).toHaveLength(1);
   });
 
   test('is no longer retried after 24 hours', async () => {
-    await runSlotJobAt(atTime('12:26', 1));
+    await runSlotJobAt(getTestTime('12:26', 1));
 
-    expect((await readSlots())[0]).toMatchObject({ notifiedAt: atTime('12:26', 1) });
+    expect((await readSlots())[0]).toMatchObject({ notifiedAt: getTestTime('12:26', 1) });
   });
 });

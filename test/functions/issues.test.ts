@@ -9,7 +9,7 @@ import {
   registerPushToken,
 } from '../support/backend/fixtures';
 import {
-  atTime,
+  getTestTime,
   dependencies,
   expectRefusal,
   getPushMessages,
@@ -133,8 +133,8 @@ describe('submitIssue', () => {
   });
 
   test.each([
-    ['keeps a past', atTime('07:00'), atTime('07:00')],
-    ['replaces a future', atTime('09:00', 30), atTime('09:00')],
+    ['keeps a past', getTestTime('07:00'), getTestTime('07:00')],
+    ['replaces a future', getTestTime('09:00', 30), getTestTime('09:00')],
   ])('%s createdAt', async (_description, createdAt, expectedCreatedAt) => {
     await submitIssue({ createdAt: createdAt.toISOString() });
 
@@ -160,7 +160,7 @@ describe('a stored issue', () => {
         resolutionNote: 'Refilled',
         resolvedBy: supervisor.id,
         resolvedByName: 'Sam Ortiz',
-        resolvedAt: atTime('09:00'),
+        resolvedAt: getTestTime('09:00'),
       },
     ]);
   });

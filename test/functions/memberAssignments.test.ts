@@ -7,7 +7,7 @@ import {
   createZone,
   submitScanAt,
 } from '../support/backend/fixtures';
-import { atTime, runSlotJobAt, setCurrentTime } from '../support/backend/testBackend';
+import { getTestTime, runSlotJobAt, setCurrentTime } from '../support/backend/testBackend';
 
 test("lists only the member's active sites and zones", async () => {
   const { manager, site, zone } = await createSiteFixture();
@@ -40,8 +40,8 @@ test("gives a zone's token hash and never its token", async () => {
 test("shows a teammate's cleaning without the teammate's name", async () => {
   const { manager, site, zone, member } = await createScheduleFixture();
   const teammate = await createMember(manager, [site.id], { name: 'Luis Vega' });
-  setCurrentTime(atTime('11:00'));
-  await submitScanAt(teammate, zone, atTime('11:00'));
+  setCurrentTime(getTestTime('11:00'));
+  await submitScanAt(teammate, zone, getTestTime('11:00'));
 
   const assignments = await member.callFunction('getMemberAssignments');
 
@@ -59,7 +59,7 @@ test.each([
     endsNextDay: true,
     intervalMin: null,
   });
-  await runSlotJobAt(atTime(time, 1));
+  await runSlotJobAt(getTestTime(time, 1));
 
   const { slots } = await member.callFunction('getMemberAssignments');
 

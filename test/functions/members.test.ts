@@ -13,7 +13,7 @@ import {
 } from '../support/backend/fixtures';
 import { listMail } from '../support/backend/mailInbox';
 import {
-  atTime,
+  getTestTime,
   database,
   expectRefusal,
   insertRecords,
@@ -82,7 +82,7 @@ describe('an access link', () => {
 
     expect(await readRecord('members', id)).toMatchObject({
       status: 'active',
-      inviteExpiresAt: atTime('09:00', 14),
+      inviteExpiresAt: getTestTime('09:00', 14),
     });
   });
 
@@ -97,23 +97,23 @@ describe('an access link', () => {
   });
 
   test('works twice on day 13', async () => {
-    setCurrentTime(atTime('09:00', 13));
+    setCurrentTime(getTestTime('09:00', 13));
     await redeemMemberInvite(member.inviteCode);
 
     expect(await redeemMemberInvite(member.inviteCode)).toMatchObject({ id: member.id });
   });
 
   test('is refused on day 15, also after a recent use', async () => {
-    setCurrentTime(atTime('09:00', 13));
+    setCurrentTime(getTestTime('09:00', 13));
     await redeemMemberInvite(member.inviteCode);
 
-    setCurrentTime(atTime('09:00', 15));
+    setCurrentTime(getTestTime('09:00', 15));
 
     await expectRefusal(redeemMemberInvite(member.inviteCode), 'invite_expired');
   });
 
   test('ends no session when it expires', async () => {
-    setCurrentTime(atTime('09:00', 15));
+    setCurrentTime(getTestTime('09:00', 15));
 
     const verdict = await member.callFunction('submitScan', buildScanRequest(zone));
 
@@ -233,7 +233,7 @@ describe('sendInviteEmail', () => {
     await sendInviteEmail(newMember);
 
     await expectRefusal(sendInviteEmail(newMember), 'email_limit_reached');
-    setCurrentTime(atTime('00:00', 1));
+    setCurrentTime(getTestTime('00:00', 1));
     await sendInviteEmail(newMember);
 
     expect(await listMail(newMember.email)).toHaveLength(2);

@@ -6,7 +6,7 @@ import {
   createSiteFixture,
 } from '../support/backend/fixtures';
 import {
-  atTime,
+  getTestTime,
   expectRefusal,
   readCollection,
   readRecord,
@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 function buildScan(clientScanId, time, overrides = {}) {
-  const scannedAt = atTime(time).toISOString();
+  const scannedAt = getTestTime(time).toISOString();
   return buildScanRequest(zone, { clientScanId, scannedAt, ...overrides });
 }
 
@@ -50,7 +50,7 @@ test('judges each scan by itself', async () => {
 test('credits each slot to its earliest valid scan, and no slot between the scans', async () => {
   const schedule = buildScheduleRequest(zone, { windowEnd: '13:00', intervalMin: 60 });
   await manager.callFunction('saveSchedule', schedule);
-  setCurrentTime(atTime('13:00'));
+  setCurrentTime(getTestTime('13:00'));
 
   await submitScans([
     buildScan('third-hour', '12:30'),
@@ -60,15 +60,15 @@ test('credits each slot to its earliest valid scan, and no slot between the scan
   ]);
 
   expect(await listCompletedSlots()).toMatchObject([
-    { dueStart: atTime('10:00'), scanId: 'first-hour' },
-    { dueStart: atTime('12:00'), scanId: 'third-hour' },
+    { dueStart: getTestTime('10:00'), scanId: 'first-hour' },
+    { dueStart: getTestTime('12:00'), scanId: 'third-hour' },
   ]);
 });
 
 test('completes the slots of 100 different zones', async () => {
   const zoneIds = [zone.id, ...(await createNumberedZones(manager, site, 99))];
   await manager.callFunction('saveSchedule', buildScheduleRequest(zone, { zoneIds }));
-  setCurrentTime(atTime('11:00'));
+  setCurrentTime(getTestTime('11:00'));
   const zones = await readCollection('zones');
 
   await submitScans(zones.map((scannedZone) => buildScanRequest(scannedZone)));
@@ -83,8 +83,10 @@ test('moves lastScanAt to the latest valid scan', async () => {
     buildScan('manual', '08:45', { method: 'manual' }),
   ]);
 
-  expect(await readRecord('zones', zone.id)).toMatchObject({ lastScanAt: atTime('08:30') });
-  expect(await readRecord('members', member.id)).toMatchObject({ lastScanAt: atTime('08:30') });
+  expect(await readRecord('zones', zone.id)).toMatchObject({ lastScanAt: getTestTime('08:30') });
+  expect(await readRecord('members', member.id)).toMatchObject({
+    lastScanAt: getTestTime('08:30'),
+  });
 });
 
 test('answers a duplicate with its first verdict, and judges the scan beside it', async () => {
@@ -105,7 +107,7 @@ test('answers a duplicate with its first verdict, and judges the scan beside it'
 test('stores the first of two scans with one clientScanId', async () => {
   await submitScans([buildScan('scan-1', '08:00'), buildScan('scan-1', '08:30')]);
 
-  expect(await readCollection('scans')).toMatchObject([{ scannedAt: atTime('08:00') }]);
+  expect(await readCollection('scans')).toMatchObject([{ scannedAt: getTestTime('08:00') }]);
 });
 
 test('stores nothing when another member queued one of the scans', async () => {

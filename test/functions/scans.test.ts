@@ -9,7 +9,7 @@ import {
   submitScanAt,
 } from '../support/backend/fixtures';
 import {
-  atTime,
+  getTestTime,
   expectRefusal,
   readCollection,
   readRecord,
@@ -31,8 +31,8 @@ test('stores a valid scan with its zone, member and times', async () => {
   const verdict = await submitScan({
     clientScanId: 'scan-1',
     method: 'nfc',
-    scannedAt: atTime('08:30').toISOString(),
-    sentAt: atTime('09:02').toISOString(),
+    scannedAt: getTestTime('08:30').toISOString(),
+    sentAt: getTestTime('09:02').toISOString(),
   });
 
   expect(verdict).toEqual({ valid: true, rejectReason: null });
@@ -47,8 +47,8 @@ test('stores a valid scan with its zone, member and times', async () => {
     memberName: 'Rosa Díaz',
     method: 'nfc',
     tokenScanned: zone.tagToken,
-    scannedAt: atTime('08:30'),
-    receivedAt: atTime('09:00'),
+    scannedAt: getTestTime('08:30'),
+    receivedAt: getTestTime('09:00'),
     clockOffsetMs: 120_000,
     valid: true,
     rejectReason: null,
@@ -106,10 +106,10 @@ describe('rejection', () => {
   });
 
   test.each([
-    [atTime('08:59:59.999', -3), 'clock'],
-    [atTime('09:00', -3), null],
-    [atTime('09:10'), null],
-    [atTime('09:10:00.001'), 'clock'],
+    [getTestTime('08:59:59.999', -3), 'clock'],
+    [getTestTime('09:00', -3), null],
+    [getTestTime('09:10'), null],
+    [getTestTime('09:10:00.001'), 'clock'],
   ])('gives scannedAt %j the reject reason %s', async (scannedAt, rejectReason) => {
     expect(await submitScan({ scannedAt: scannedAt.toISOString() })).toMatchObject({
       rejectReason,
@@ -125,14 +125,16 @@ describe('rejection', () => {
 
 describe('lastScanAt', () => {
   test('only moves forward', async () => {
-    await submitScanAt(member, zone, atTime('08:30'));
-    await submitScanAt(member, zone, atTime('07:00'));
+    await submitScanAt(member, zone, getTestTime('08:30'));
+    await submitScanAt(member, zone, getTestTime('07:00'));
 
     expect(await readRecord('zones', zone.id)).toMatchObject({
-      lastScanAt: atTime('08:30'),
+      lastScanAt: getTestTime('08:30'),
       lastScanMemberName: 'Rosa Díaz',
     });
-    expect(await readRecord('members', member.id)).toMatchObject({ lastScanAt: atTime('08:30') });
+    expect(await readRecord('members', member.id)).toMatchObject({
+      lastScanAt: getTestTime('08:30'),
+    });
   });
 
   test('ignores a rejected scan', async () => {
@@ -159,7 +161,7 @@ describe('duplicates and concurrency', () => {
     ['a teammate', 'member_mismatch', () => createMember(manager, [site.id])],
     ['another organization', 'record_not_found', async () => (await createSiteFixture()).member],
   ])('refuses a clientScanId of %s as %s', async (_description, reason, createOtherMember) => {
-    const clientScanId = await submitScanAt(await createOtherMember(), zone, atTime('08:30'));
+    const clientScanId = await submitScanAt(await createOtherMember(), zone, getTestTime('08:30'));
 
     await expectRefusal(submitScan({ clientScanId }), reason);
   });
@@ -173,16 +175,16 @@ describe('duplicates and concurrency', () => {
   test('accepts fifty cleaners scanning one scheduled zone at once', async () => {
     await manager.callFunction('saveSchedule', buildScheduleRequest(zone));
     const members = await Promise.all(range(50).map(() => createMember(manager, [site.id])));
-    setCurrentTime(atTime('11:00'));
+    setCurrentTime(getTestTime('11:00'));
 
     const scanIds = await Promise.all(
       members.map((cleaner, index) =>
-        submitScanAt(cleaner, zone, addMinutes(atTime('10:00'), index)),
+        submitScanAt(cleaner, zone, addMinutes(getTestTime('10:00'), index)),
       ),
     );
 
     expect((await readCollection('scans')).filter(({ valid }) => valid)).toHaveLength(50);
     expect((await readSlots())[0]).toMatchObject({ status: 'done', scanId: scanIds[0] });
-    expect(await readRecord('zones', zone.id)).toMatchObject({ lastScanAt: atTime('10:49') });
+    expect(await readRecord('zones', zone.id)).toMatchObject({ lastScanAt: getTestTime('10:49') });
   });
 });

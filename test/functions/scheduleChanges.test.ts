@@ -11,7 +11,7 @@ import {
   submitScanAt,
 } from '../support/backend/fixtures';
 import {
-  atTime,
+  getTestTime,
   expectRefusal,
   insertRecords,
   readCollection,
@@ -47,22 +47,22 @@ describe('a new schedule', () => {
     await saveSchedule();
 
     expect(await readSlots()).toMatchObject([
-      { localDate: '2027-03-01', dueStart: atTime('15:00'), graceEnd: atTime('17:10') },
-      { localDate: '2027-03-02', dueStart: atTime('15:00', 1) },
+      { localDate: '2027-03-01', dueStart: getTestTime('15:00'), graceEnd: getTestTime('17:10') },
+      { localDate: '2027-03-02', dueStart: getTestTime('15:00', 1) },
     ]);
   });
 
   test('created at 15:00 raises no alert for that morning', async () => {
-    setCurrentTime(atTime('15:00'));
+    setCurrentTime(getTestTime('15:00'));
     await saveSchedule(MONDAY_TIMING);
 
-    await runSlotJobAt(atTime('15:05'));
+    await runSlotJobAt(getTestTime('15:05'));
 
     expect(await describeSlots()).toEqual(['14:00-16:00 pending']);
   });
 
   test("created after midnight covers the rest of yesterday's night shift", async () => {
-    setCurrentTime(atTime('01:00', 1));
+    setCurrentTime(getTestTime('01:00', 1));
 
     await saveSchedule({
       daysOfWeek: [1],
@@ -75,8 +75,8 @@ describe('a new schedule', () => {
   });
 
   test('credits a scan that arrives just before the slot in progress is created', async () => {
-    setCurrentTime(atTime('15:00'));
-    interceptNextCommit('slots', () => submitScanAt(member, zone, atTime('14:30')));
+    setCurrentTime(getTestTime('15:00'));
+    interceptNextCommit('slots', () => submitScanAt(member, zone, getTestTime('14:30')));
 
     await saveSchedule(MONDAY_TIMING);
 
@@ -123,8 +123,8 @@ describe('a change at 12:20, after a missed, an ended and a completed slot', () 
 
   beforeEach(async () => {
     ({ manager, site, zone, member, schedule } = await createScheduleFixture(MONDAY_TIMING));
-    await runSlotJobAt(atTime('12:20'));
-    await submitScanAt(member, zone, atTime('12:15'));
+    await runSlotJobAt(getTestTime('12:20'));
+    await submitScanAt(member, zone, getTestTime('12:15'));
   });
 
   function saveChanges(changes) {
@@ -169,7 +169,7 @@ describe('a change at 12:20, after a missed, an ended and a completed slot', () 
     await applyChange();
     expect(await describeSlots()).toEqual(HISTORY);
 
-    await runSlotJobAt(atTime('20:00', 7));
+    await runSlotJobAt(getTestTime('20:00', 7));
 
     expect(await readSlots()).toHaveLength(HISTORY.length);
   });
@@ -190,13 +190,13 @@ describe('a change at 12:20, after a missed, an ended and a completed slot', () 
 
   test('resuming does not fill in the pause', async () => {
     await saveChanges({ active: false });
-    setCurrentTime(atTime('15:00', 7));
+    setCurrentTime(getTestTime('15:00', 7));
 
     await saveChanges({ active: true });
-    await runSlotJobAt(atTime('15:05', 7));
+    await runSlotJobAt(getTestTime('15:05', 7));
 
     expect((await readSlots()).slice(HISTORY.length)).toMatchObject([
-      { dueStart: atTime('14:00', 7), status: 'pending' },
+      { dueStart: getTestTime('14:00', 7), status: 'pending' },
     ]);
   });
 
@@ -204,14 +204,14 @@ describe('a change at 12:20, after a missed, an ended and a completed slot', () 
     failNextCommit('slots');
     await expect(saveChanges({ active: false })).rejects.toThrow('Injected');
 
-    await runSlotJobAt(atTime('17:00'));
+    await runSlotJobAt(getTestTime('17:00'));
 
     expect(await readSlots()).toHaveLength(HISTORY.length);
   });
 
   test('a pause keeps a slot that a concurrent scan completes', async () => {
-    setCurrentTime(atTime('14:30'));
-    interceptNextCommit('slots', () => submitScanAt(member, zone, atTime('14:30')));
+    setCurrentTime(getTestTime('14:30'));
+    interceptNextCommit('slots', () => submitScanAt(member, zone, getTestTime('14:30')));
 
     await saveChanges({ active: false });
 

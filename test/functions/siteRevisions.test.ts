@@ -1,7 +1,7 @@
 import { failNextCommit, interceptNextCommit } from '../support/backend/commitInterceptor';
 import { buildScanRequest, createScheduleFixture, createZone } from '../support/backend/fixtures';
 import {
-  atTime,
+  getTestTime,
   readRecord,
   readSlots,
   runSlotJobAt,
@@ -13,12 +13,12 @@ let manager, site, zone, unscheduledZone, member, schedule;
 beforeEach(async () => {
   ({ manager, site, zone, member, schedule } = await createScheduleFixture({ intervalMin: 60 }));
   unscheduledZone = await createZone(manager, site, 'Kitchen');
-  await runSlotJobAt(atTime('11:26'));
+  await runSlotJobAt(getTestTime('11:26'));
 });
 
 test.each([
   ['a scan', () => member.callFunction('submitScan', buildScanRequest(zone))],
-  ['a missed slot', () => runSlotJobAt(atTime('12:26'))],
+  ['a missed slot', () => runSlotJobAt(getTestTime('12:26'))],
   [
     'an acknowledgement',
     async () => manager.callFunction('acknowledgeAlerts', { slotIds: [(await readSlots())[0].id] }),
@@ -50,7 +50,7 @@ test('a failed increment does not fail the scan', async () => {
 });
 
 test("a scan that overlaps the organization's deletion does not recreate the revision", async () => {
-  setCurrentTime(atTime('09:00'));
+  setCurrentTime(getTestTime('09:00'));
   interceptNextCommit('siteRevisions', () => manager.callFunction('deleteAccount'));
 
   await member.callFunction('submitScan', buildScanRequest(zone));

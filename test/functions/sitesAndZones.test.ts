@@ -7,7 +7,7 @@ import {
   createZone,
 } from '../support/backend/fixtures';
 import {
-  atTime,
+  getTestTime,
   expectRefusal,
   insertRecords,
   readCollection,
@@ -32,7 +32,7 @@ describe('sites', () => {
       timeZone: 'UTC',
       closedDates: [],
       archived: false,
-      createdAt: atTime('09:00'),
+      createdAt: getTestTime('09:00'),
     });
   });
 
@@ -116,7 +116,9 @@ describe('zones', () => {
 
     await manager.callFunction('recordNfcWrite', { zoneId: zone.id, tokenVersion: 1 });
 
-    expect(await readRecord('zones', zone.id)).toMatchObject({ nfcWrittenAt: atTime('09:00') });
+    expect(await readRecord('zones', zone.id)).toMatchObject({
+      nfcWrittenAt: getTestTime('09:00'),
+    });
   });
 
   test('replaces the token on regeneration', async () => {

@@ -6,7 +6,7 @@ import {
   submitScanAt,
 } from '../support/backend/fixtures';
 import {
-  atTime,
+  getTestTime,
   getPushMessages,
   readSlots,
   runSlotJobAt,
@@ -25,13 +25,13 @@ async function readFirstSlot() {
 
 describe('a 10:00 to 12:00 slot with 10 minutes of grace', () => {
   test('is missed at 12:26, with one push', async () => {
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
     const slot = await readFirstSlot();
     expect(slot).toMatchObject({
       status: 'missed',
-      missedAt: atTime('12:26'),
-      notifiedAt: atTime('12:26'),
+      missedAt: getTestTime('12:26'),
+      notifiedAt: getTestTime('12:26'),
     });
     expect(getPushMessages()).toEqual([
       {
@@ -47,7 +47,7 @@ describe('a 10:00 to 12:00 slot with 10 minutes of grace', () => {
     ['12:25:00.000', 'pending'],
     ['12:25:00.001', 'missed'],
   ])('after a job run at %s is %s', async (time, status) => {
-    await runSlotJobAt(atTime(time));
+    await runSlotJobAt(getTestTime(time));
 
     expect(await readFirstSlot()).toMatchObject({ status });
   });
@@ -58,22 +58,22 @@ describe('a 10:00 to 12:00 slot with 10 minutes of grace', () => {
     ['12:10:00.000', 'done'],
     ['12:10:00.001', 'pending'],
   ])('after a scan at %s is %s', async (time, status) => {
-    setCurrentTime(atTime('12:20'));
+    setCurrentTime(getTestTime('12:20'));
 
-    await submitScanAt(member, zone, atTime(time));
+    await submitScanAt(member, zone, getTestTime(time));
 
     expect(await readFirstSlot()).toMatchObject({ status });
   });
 
   test('is done after a late upload of an 11:30 scan, and its alert clears', async () => {
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
-    const scanId = await submitScanAt(member, zone, atTime('11:30'));
+    const scanId = await submitScanAt(member, zone, getTestTime('11:30'));
 
     expect(await readFirstSlot()).toMatchObject({
       status: 'done',
       scanId,
-      scannedAt: atTime('11:30'),
+      scannedAt: getTestTime('11:30'),
       scanMemberName: 'Rosa Díaz',
       missedAt: null,
     });
@@ -86,13 +86,14 @@ describe('a 10:00 to 12:00 slot with 10 minutes of grace', () => {
     ],
     [
       "another zone's scan",
-      async () => submitScanAt(member, await createZone(manager, site, 'Kitchen'), atTime('11:00')),
+      async () =>
+        submitScanAt(member, await createZone(manager, site, 'Kitchen'), getTestTime('11:00')),
     ],
   ])('is not completed by %s', async (_description, submitScan) => {
-    setCurrentTime(atTime('11:00'));
+    setCurrentTime(getTestTime('11:00'));
     await submitScan();
 
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
     expect(await readFirstSlot()).toMatchObject({ status: 'missed' });
   });
@@ -100,9 +101,9 @@ describe('a 10:00 to 12:00 slot with 10 minutes of grace', () => {
 
 test("a scan in one slot's grace period also completes the next slot", async () => {
   await manager.callFunction('saveSchedule', { ...schedule, intervalMin: 60, daysOfWeek: [1] });
-  setCurrentTime(atTime('11:05'));
+  setCurrentTime(getTestTime('11:05'));
 
-  const scanId = await submitScanAt(member, zone, atTime('11:05'));
+  const scanId = await submitScanAt(member, zone, getTestTime('11:05'));
 
   expect(await readSlots()).toMatchObject([{ scanId }, { scanId }]);
 });
@@ -113,7 +114,7 @@ describe('acknowledging', () => {
     await manager.callFunction('acknowledgeAlerts', { slotIds: [id], missReason: 'no_access' });
   }
 
-  beforeEach(() => runSlotJobAt(atTime('12:26')));
+  beforeEach(() => runSlotJobAt(getTestTime('12:26')));
 
   test('leaves the slot missed', async () => {
     await acknowledgeFirstSlot();
@@ -128,7 +129,7 @@ describe('acknowledging', () => {
   test('is undone by a late scan', async () => {
     await acknowledgeFirstSlot();
 
-    await submitScanAt(member, zone, atTime('11:30'));
+    await submitScanAt(member, zone, getTestTime('11:30'));
 
     expect(await readFirstSlot()).toMatchObject({
       status: 'done',
@@ -138,7 +139,7 @@ describe('acknowledging', () => {
   });
 
   test('skips a slot that a late scan completed', async () => {
-    await submitScanAt(member, zone, atTime('11:30'));
+    await submitScanAt(member, zone, getTestTime('11:30'));
 
     await acknowledgeFirstSlot();
 
@@ -148,28 +149,28 @@ describe('acknowledging', () => {
 
 describe('races and crashes', () => {
   test("a scan between the job's read and its write leaves the slot done, with no push", async () => {
-    interceptNextCommit('slots', () => submitScanAt(member, zone, atTime('11:30')));
+    interceptNextCommit('slots', () => submitScanAt(member, zone, getTestTime('11:30')));
 
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
 
     expect(await readFirstSlot()).toMatchObject({ status: 'done' });
     expect(getPushMessages()).toEqual([]);
   });
 
   test("an earlier scan between a later scan's read and its write keeps the credit", async () => {
-    setCurrentTime(atTime('12:00'));
-    interceptNextCommit('slots', () => submitScanAt(member, zone, atTime('10:30')));
+    setCurrentTime(getTestTime('12:00'));
+    interceptNextCommit('slots', () => submitScanAt(member, zone, getTestTime('10:30')));
 
-    await submitScanAt(member, zone, atTime('11:30'));
+    await submitScanAt(member, zone, getTestTime('11:30'));
 
-    expect(await readFirstSlot()).toMatchObject({ scannedAt: atTime('10:30') });
+    expect(await readFirstSlot()).toMatchObject({ scannedAt: getTestTime('10:30') });
   });
 
   describe('after submitScan stopped between the scan and the slot', () => {
     let request;
 
     beforeEach(async () => {
-      setCurrentTime(atTime('11:00'));
+      setCurrentTime(getTestTime('11:00'));
       request = buildScanRequest(zone);
       failNextCommit('slots');
       await expect(member.callFunction('submitScan', request)).rejects.toThrow('Injected');
@@ -182,7 +183,7 @@ describe('races and crashes', () => {
     });
 
     test('the job completes the slot and sends no push', async () => {
-      await runSlotJobAt(atTime('12:26'));
+      await runSlotJobAt(getTestTime('12:26'));
 
       expect(await readFirstSlot()).toMatchObject({ status: 'done', scanId: request.clientScanId });
       expect(getPushMessages()).toEqual([]);

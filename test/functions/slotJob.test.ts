@@ -7,7 +7,7 @@ import {
   submitScanAt,
 } from '../support/backend/fixtures';
 import {
-  atTime,
+  getTestTime,
   dependencies,
   getPushMessages,
   insertRecords,
@@ -25,33 +25,33 @@ async function readSlotStatuses() {
 test("creates tomorrow's slots at midnight", async () => {
   await createScheduleFixture();
 
-  await runSlotJobAt(atTime('00:00', 1));
+  await runSlotJobAt(getTestTime('00:00', 1));
 
   expect((await readSlots()).at(-1)).toMatchObject({ localDate: '2027-03-03' });
   expect(await readCollection('schedules')).toMatchObject([
-    { slotsGeneratedUntil: atTime('00:00', 3) },
+    { slotsGeneratedUntil: getTestTime('00:00', 3) },
   ]);
 });
 
 test("completes a run that died after creating tomorrow's slots", async () => {
   await createScheduleFixture();
   interceptNextCommit('siteRevisions', () => failNextCommit('schedules'));
-  await runSlotJobAt(atTime('00:00', 1));
+  await runSlotJobAt(getTestTime('00:00', 1));
 
-  await runSlotJobAt(atTime('00:05', 1));
+  await runSlotJobAt(getTestTime('00:05', 1));
 
   expect(logger.error).toHaveBeenCalledTimes(1);
   expect(await readCollection('schedules')).toMatchObject([
-    { slotsGeneratedUntil: atTime('00:00', 3) },
+    { slotsGeneratedUntil: getTestTime('00:00', 3) },
   ]);
 });
 
 test('after a three-day outage creates the slots, credits the scans and marks the rest', async () => {
   const { member, zone } = await createScheduleFixture();
-  setCurrentTime(atTime('11:00', 2));
-  await submitScanAt(member, zone, atTime('11:00', 2));
+  setCurrentTime(getTestTime('11:00', 2));
+  await submitScanAt(member, zone, getTestTime('11:00', 2));
 
-  await runSlotJobAt(atTime('13:00', 3));
+  await runSlotJobAt(getTestTime('13:00', 3));
 
   expect(await readSlotStatuses()).toEqual(['missed', 'missed', 'done', 'missed', 'pending']);
   expect(getPushMessages()).toMatchObject([{ title: '3 missed cleanings at Gym North' }]);
@@ -59,10 +59,10 @@ test('after a three-day outage creates the slots, credits the scans and marks th
 
 test('reports the misses of an outage during which the schedule was paused', async () => {
   const { manager, schedule } = await createScheduleFixture();
-  setCurrentTime(atTime('09:00', 3));
+  setCurrentTime(getTestTime('09:00', 3));
   await manager.callFunction('saveSchedule', { ...schedule, active: false });
 
-  await runSlotJobAt(atTime('13:00', 3));
+  await runSlotJobAt(getTestTime('13:00', 3));
 
   expect(await readSlotStatuses()).toEqual(['missed', 'missed', 'missed']);
 });
@@ -72,7 +72,7 @@ test('creates and marks more slots than one batch holds', async () => {
   const zoneIds = await createNumberedZones(manager, site, 30);
   await manager.callFunction('saveSchedule', { ...schedule, zoneIds, intervalMin: 15 });
 
-  await runSlotJobAt(atTime('09:00', 2));
+  await runSlotJobAt(getTestTime('09:00', 2));
 
   expect(countBy(await readSlots(), ({ status }) => status)).toEqual({ missed: 480, pending: 480 });
 });
@@ -83,7 +83,7 @@ test("leaves no future slot when a pause lands between the job's read and its wr
     manager.callFunction('saveSchedule', { ...schedule, active: false }),
   );
 
-  await runSlotJobAt(atTime('00:00', 1));
+  await runSlotJobAt(getTestTime('00:00', 1));
 
   expect(await readSlotStatuses()).toEqual(['missed']);
 });
@@ -93,7 +93,7 @@ test('logs a failing schedule and processes the others', async () => {
   const [schedule] = await readCollection('schedules');
   await insertRecords('schedules', [{ ...schedule, id: '0-orphan', siteId: 'missing-site' }]);
 
-  await runSlotJobAt(atTime('00:00', 1));
+  await runSlotJobAt(getTestTime('00:00', 1));
 
   expect(await readSlotStatuses()).toEqual(['missed', 'pending', 'pending']);
   expect(logger.error).toHaveBeenCalledWith(expect.stringContaining('0-orphan'), expect.anything());
@@ -102,7 +102,7 @@ test('logs a failing schedule and processes the others', async () => {
 test('sends one push from two overlapping runs', async () => {
   await createScheduleFixture();
 
-  await Promise.all([runSlotJobAt(atTime('12:26')), runSlotJobAt(atTime('12:26'))]);
+  await Promise.all([runSlotJobAt(getTestTime('12:26')), runSlotJobAt(getTestTime('12:26'))]);
 
   expect(getPushMessages()).toHaveLength(1);
 });
@@ -113,12 +113,12 @@ test('sends the alert of a run that died between marking and sending', async () 
   // This run never returns from the send, so it holds the lease as a killed process would.
   await new Promise((onSend) => {
     dependencies.mailSender = { send: () => new Promise(() => onSend()) };
-    runSlotJobAt(atTime('12:26'));
+    runSlotJobAt(getTestTime('12:26'));
   });
   expect((await readSlots())[0]).toMatchObject({ status: 'missed', notifiedAt: null });
   await manager.callFunction('registerPushToken', { pushToken });
 
-  await runSlotJobAt(atTime('12:31'));
+  await runSlotJobAt(getTestTime('12:31'));
 
   expect(getPushMessages()).toHaveLength(1);
 });
@@ -127,7 +127,7 @@ test.each([10, 500])(
   'with nothing due at %i sites runs four empty queries and no write',
   async (siteCount) => {
     await createScheduleFixture();
-    await runSlotJobAt(atTime('12:26'));
+    await runSlotJobAt(getTestTime('12:26'));
     for (const collectionName of ['sites', 'schedules', 'slots']) {
       const records = await readCollection(collectionName);
       const copies = range(1, siteCount).flatMap((index) =>
@@ -143,7 +143,7 @@ test.each([10, 500])(
     const documentReadSpy = jest.spyOn(Firestore.prototype, 'getAll');
     const commitSpy = jest.spyOn(WriteBatch.prototype, 'commit');
 
-    await runSlotJobAt(atTime('12:31'));
+    await runSlotJobAt(getTestTime('12:31'));
 
     const queryResults = await Promise.all(querySpy.mock.results.map(({ value }) => value));
     expect(queryResults.map(({ size }) => size)).toEqual([0, 0, 0, 0]);

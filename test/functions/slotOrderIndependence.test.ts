@@ -3,7 +3,7 @@ import { chunk, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { buildScanRequest, createScheduleFixture } from '../support/backend/fixtures';
 import {
-  atTime,
+  getTestTime,
   readSlots,
   resetBackend,
   runSlotJobAt,
@@ -14,7 +14,7 @@ const SLOT_START_MINUTES = [0, 30, 60, 90];
 const SLOT_AND_GRACE_MINUTES = 40;
 
 function getInstantAtMinute(minute) {
-  return addMinutes(atTime('10:00'), minute);
+  return addMinutes(getTestTime('10:00'), minute);
 }
 
 /** Multiples of 10 minutes produce equal times and hit the slots' boundaries. */
@@ -61,7 +61,7 @@ test('any order and overlap of scans, duplicates and job runs ends in the same s
       for (const concurrentEvents of chunk(events, concurrency)) {
         await Promise.all(concurrentEvents.map((event) => runEvent(event, fixture)));
       }
-      await runSlotJobAt(atTime('13:00'));
+      await runSlotJobAt(getTestTime('13:00'));
 
       expect(await readSlots()).toMatchObject(getExpectedSlots(events));
     },

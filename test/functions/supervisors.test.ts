@@ -7,7 +7,7 @@ import {
 } from '../support/backend/fixtures';
 import { listMail } from '../support/backend/mailInbox';
 import {
-  atTime,
+  getTestTime,
   auth,
   dependencies,
   expectRefusal,
@@ -65,7 +65,11 @@ describe('an invitation', () => {
     await inviteSupervisor();
 
     expect(await listInvites()).toMatchObject([
-      { email: account.email, siteIds: [site.id], expiresAt: atTime('09:00', 14).toISOString() },
+      {
+        email: account.email,
+        siteIds: [site.id],
+        expiresAt: getTestTime('09:00', 14).toISOString(),
+      },
     ]);
   });
 
@@ -93,7 +97,7 @@ describe('an invitation', () => {
 
   test('is refused after 14 days', async () => {
     const link = await inviteSupervisor();
-    setCurrentTime(atTime('09:01', 14));
+    setCurrentTime(getTestTime('09:01', 14));
 
     await expectRefusal(acceptInvite(link), 'invite_expired');
   });

@@ -22,16 +22,15 @@ import {
   signInCleaner,
 } from '../support/browser/companionApp';
 import { getButton, getVisibleText, test } from '../support/browser/fixtures';
+import { LONG_ZONE_NAME } from '../support/browser/longNames';
 
-const LONG_NAME =
-  'Second floor accessible restroom beside the north stairwell and the dance studio';
 const ZONE_TYPES_BY_NAME = {
   Lobby: 'lobby',
   'Restroom 1': 'restroom',
   'Locker room': 'locker_room',
   'Break room': 'break_room',
   Kitchen: 'kitchen',
-  [LONG_NAME]: 'restroom',
+  [LONG_ZONE_NAME]: 'restroom',
 };
 
 /** A gym at 14:xx with zones that are due, later, missed and unscheduled. */
@@ -46,7 +45,7 @@ async function createCompany(language) {
     zones.push(await createZone(manager, gym, { name, type }));
   }
   const entrance = await createZone(manager, court, { name: 'Entrance' });
-  await createZone(manager, court, { name: LONG_NAME, type: 'restroom' });
+  await createZone(manager, court, { name: LONG_ZONE_NAME, type: 'restroom' });
 
   const createdAt = subHours(new Date(), 12);
   for (const [scheduledZones, windowStart, windowEnd] of [

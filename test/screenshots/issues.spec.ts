@@ -8,11 +8,9 @@ import {
   getIsoTimeAgo,
   selectFilterOption,
 } from '../support/browser/logScreens';
+import { LONG_ZONE_NAME } from '../support/browser/longNames';
 import { getManagerTranslator, openDrawerEntry, signIn } from '../support/browser/managerApp';
 import { openCard } from '../support/browser/siteScreens';
-
-const LONG_ZONE_NAME =
-  'Staff kitchen and dining area on the second floor, beside the large meeting room';
 
 async function submitSampleIssues({ manager, site, cleaner }) {
   const harbor = await createSite(manager, { name: 'Harbor Offices', timeZone: site.timeZone });

@@ -1,11 +1,11 @@
 import { LANGUAGES } from '@tidystamp/domain';
 import {
-  buildScanRequest,
   createCleaner,
   createSchedule,
   createSite,
   createZone,
   submitScan,
+  submitScanAt,
 } from '../../dev/data/builders';
 import { captureScreen } from '../support/browser/captureScreen';
 import { getButton, getVisibleText, test } from '../support/browser/fixtures';
@@ -17,11 +17,9 @@ import {
   openMemberScans,
   selectFilterOption,
 } from '../support/browser/logScreens';
+import { LONG_ZONE_NAME } from '../support/browser/longNames';
 import { getManagerTranslator, signIn } from '../support/browser/managerApp';
 import { openCard } from '../support/browser/siteScreens';
-
-const LONG_ZONE_NAME =
-  'Accessible family changing room beside the east entrance of the heated lap pools';
 
 /** Two days of scans at "Gym North", among them a rejected scan and a late upload. */
 async function createSampleLog(language) {
@@ -35,11 +33,8 @@ async function createSampleLog(language) {
   const longNameZone = await createZone(manager, site, { name: LONG_ZONE_NAME, type: 'other' });
   await createSchedule(manager, [lockerRoom], {}, new Date(getIsoTimeAgo(90)));
 
-  async function submitPastScan(cleaner, zone, ageMinutes, overrides = {}) {
-    const scannedAt = getIsoTimeAgo(ageMinutes);
-    const request = buildScanRequest(zone, { scannedAt, ...overrides });
-    await cleaner.createCallerAt(new Date(scannedAt))('submitScan', request);
-  }
+  const submitPastScan = (cleaner, zone, ageMinutes, overrides) =>
+    submitScanAt(cleaner, zone, new Date(getIsoTimeAgo(ageMinutes)), overrides);
   await submitPastScan(rosa, restroom, 1_167);
   await submitPastScan(rosa, lobby, 1_146);
   await submitPastScan(dan, breakRoom, 203);

@@ -1,7 +1,8 @@
 import { LANGUAGES } from '@tidystamp/domain';
-import { answerStandIn, createGym, LONG_ZONE_NAME } from '../support/browser/alertSteps';
+import { answerStandIn, createGym } from '../support/browser/alertSteps';
 import { captureScreen } from '../support/browser/captureScreen';
 import { getButton, test } from '../support/browser/fixtures';
+import { LONG_ZONE_NAME } from '../support/browser/longNames';
 import { getManagerTranslator, signIn } from '../support/browser/managerApp';
 import { openCard } from '../support/browser/siteScreens';
 

@@ -8,13 +8,10 @@ import { pressCalendarDay } from '../support/browser/calendar';
 import { captureScreen } from '../support/browser/captureScreen';
 import { downloadFile } from '../support/browser/downloadFile';
 import { getButton, getVisibleText, test } from '../support/browser/fixtures';
+import { LONG_SITE_NAME, LONG_ZONE_NAME } from '../support/browser/longNames';
 import { getManagerTranslator, openDrawerEntry, signIn } from '../support/browser/managerApp';
 import { openCard, selectMenuEntry } from '../support/browser/siteScreens';
 
-const LONG_SITE_NAME =
-  'Riverside Medical Plaza, North Tower and Outpatient Rehabilitation Center Annex';
-const LONG_ZONE_NAME =
-  'Accessible restroom on the second floor, east wing, beside the conference rooms';
 const PRINT_REQUESTS = new RegExp(`:${PORTS.printService}/`);
 const COUNT_REQUESTS = /:runAggregationQuery/;
 

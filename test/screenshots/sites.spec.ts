@@ -13,13 +13,9 @@ import { findTimeZoneAtHour } from '../../dev/data/findTimeZone';
 import { seedCompany } from '../../dev/data/seedCompany';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, getButton, getVisibleText, test } from '../support/browser/fixtures';
+import { LONG_SITE_NAME, LONG_ZONE_NAME } from '../support/browser/longNames';
 import { failNewListeners, getManagerTranslator, signIn } from '../support/browser/managerApp';
 import { confirmDialog, getCard, openCard, selectMenuEntry } from '../support/browser/siteScreens';
-
-const LONG_SITE_NAME =
-  'Riverside International Conference and Exhibition Center, North Tower, Level 1–9';
-const LONG_ZONE_NAME =
-  'Accessible restroom beside the executive boardroom on the ninth floor, east wing';
 
 for (const language of LANGUAGES) {
   const t = getManagerTranslator(language);

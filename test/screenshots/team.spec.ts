@@ -1,9 +1,10 @@
 import { LANGUAGES } from '@tidystamp/domain';
 import { createCleaner, createManager } from '../../dev/data/builders';
 import { seedCompany } from '../../dev/data/seedCompany';
-import { getField, LONG_PERSON_NAME } from '../support/browser/accountSteps';
+import { getField } from '../support/browser/accountSteps';
 import { captureScreen } from '../support/browser/captureScreen';
 import { getButton, test } from '../support/browser/fixtures';
+import { LONG_PERSON_NAME } from '../support/browser/longNames';
 import { getManagerTranslator, openDrawerEntry, signIn } from '../support/browser/managerApp';
 import { confirmDialog, getCard, openCard } from '../support/browser/siteScreens';
 

@@ -9,7 +9,7 @@ import { initializeAdminApp } from '../../../dev/functions/initializeAdminApp';
 import { FUNCTIONS_TEST_PROJECT_ID } from './emulatorProjects';
 
 // Importing this module gives each test of the file an empty database, new stand-ins and a clock
-// at `atTime('09:00')`. Handlers run in the test's process, so concurrent calls do overlap.
+// at `getTestTime('09:00')`. Handlers run in the test's process, so concurrent calls do overlap.
 
 jest.mock('firebase-functions/logger');
 
@@ -21,7 +21,7 @@ export const { database, auth } = dependencies;
 export { logger };
 
 /** A UTC time on Monday, 2027-03-01, or `dayOffset` days later. */
-export function atTime(time, dayOffset = 0) {
+export function getTestTime(time, dayOffset = 0) {
   return new Date(Date.parse(`2027-03-01T${time}Z`) + dayOffset * 86_400_000);
 }
 
@@ -32,7 +32,7 @@ export function setCurrentTime(now) {
 export async function resetBackend() {
   await clearDatabase(FUNCTIONS_TEST_PROJECT_ID);
   Object.assign(dependencies, createDevelopmentDependencies(app));
-  setCurrentTime(atTime('09:00'));
+  setCurrentTime(getTestTime('09:00'));
 }
 
 export function createCaller(authData) {

@@ -4,9 +4,6 @@ import { expect, getButton } from './fixtures';
 import { getManagerTranslator, MANAGER_URL } from './managerApp';
 import { confirmDialog } from './siteScreens';
 
-export const LONG_PERSON_NAME =
-  'María de los Ángeles Guadalupe Fernández de Córdoba y Villavicencio Santiesteban';
-
 export function getField(page, label) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true });
 }

@@ -6,9 +6,6 @@ import { backend } from '../../../dev/data/directCalls';
 import { findTimeZoneAtHour } from '../../../dev/data/findTimeZone';
 import { getButton } from './fixtures';
 
-export const LONG_ZONE_NAME =
-  'Second floor accessible family restroom and changing area beside the east stairs';
-
 /** A manager with the site "Gym North", where the current hour is `localHour`. */
 export async function createGym({ localHour = 14, zoneNames = ['Lobby'], language } = {}) {
   const manager = await createManager({ language });

@@ -27,6 +27,13 @@ describe('result', () => {
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+  });
+
+  test('plays one success haptic', async () => {
+    await renderApp();
+
+    await scanCode(buildLabel('Lobby'));
+
     expect(playHaptic.mock.calls).toEqual([['Success']]);
   });
 

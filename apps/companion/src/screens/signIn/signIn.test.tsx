@@ -133,19 +133,28 @@ test("sends none of the previous member's scans after a switch", async () => {
   expect(app.server.submitScan).not.toHaveBeenCalled();
 });
 
-test('signs out on revocation, and sends the waiting scan after a new link', async () => {
-  const app = await renderApp();
-  await queueScan(app);
-  app.server.submitScan.mockRejectedValueOnce(
-    createCallError('permission-denied', 'session_revoked'),
-  );
-  await setOnline(true);
-  expect(screen.getByRole('alert')).toHaveTextContent(/canceled this link/);
+describe('a revocation that an upload discovers', () => {
+  let app;
 
-  await app.openLink(APP_LINK);
-  await pressButton('History', 'tab');
+  beforeEach(async () => {
+    app = await renderApp();
+    await queueScan(app);
+    app.server.submitScan.mockRejectedValueOnce(
+      createCallError('permission-denied', 'session_revoked'),
+    );
+    await setOnline(true);
+  });
 
-  expect(screen.getByTestId('history-row')).toHaveTextContent(/Lobby.*Sent/);
+  test('signs out and says why', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(/canceled this link/);
+  });
+
+  test('keeps the scan, which a new link sends', async () => {
+    await app.openLink(APP_LINK);
+    await pressButton('History', 'tab');
+
+    expect(screen.getByTestId('history-row')).toHaveTextContent(/Lobby.*Sent/);
+  });
 });
 
 test('ignores a revocation of the session that a new link has replaced', async () => {

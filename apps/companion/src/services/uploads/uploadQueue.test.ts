@@ -263,15 +263,27 @@ describe('photos', () => {
   });
 });
 
-test('drains 200 scans with one write each, no read and batched store updates', async () => {
-  const phone = await createBacklog(range(200).map(String));
-  const listener = jest.fn();
-  phone.queue.store.subscribe(listener);
-  jest.clearAllMocks();
+describe('draining 200 scans', () => {
+  let phone;
 
-  await phone.reconnect();
+  beforeEach(async () => {
+    phone = await createBacklog(range(200).map(String));
+    jest.clearAllMocks();
+  });
 
-  expect(phone.storage.setItem).toHaveBeenCalledTimes(200);
-  expect(phone.storage.getAllKeys).not.toHaveBeenCalled();
-  expect(listener).toHaveBeenCalledTimes(2);
+  test('takes one storage write each and no read', async () => {
+    await phone.reconnect();
+
+    expect(phone.storage.setItem).toHaveBeenCalledTimes(200);
+    expect(phone.storage.getAllKeys).not.toHaveBeenCalled();
+  });
+
+  test('updates the store twice', async () => {
+    const listener = jest.fn();
+    phone.queue.store.subscribe(listener);
+
+    await phone.reconnect();
+
+    expect(listener).toHaveBeenCalledTimes(2);
+  });
 });

@@ -157,7 +157,7 @@ describe('detail', () => {
   test('photos that failed to load appear after a retry', async () => {
     const callFunction = jest.fn().mockRejectedValue(new Error('call failed'));
     renderDetail({ photoKeys: ['photo'] }, { callFunction });
-    await screen.findByText("We couldn't load the photos.", {}, { timeout: 5_000 });
+    await screen.findByText("We couldn't load the photos.");
 
     callFunction.mockResolvedValue({ urls: ['data:image/jpeg;base64,AAAA'] });
     fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
