@@ -5,19 +5,18 @@ import {
   createZone,
   submitScan,
 } from '../../dev/data/builders';
+import { expect, getButton, getVisibleText, test } from '../support/browser/fixtures';
+import { openDrawerEntry, signIn } from '../support/browser/managerApp';
+import { closeSheetWith, openPicker, openSchedulesTab } from '../support/browser/scheduleSteps';
 import {
-  answerStandIn,
   createGym,
   getInstantToday,
   getPushTokens,
   raiseAlerts,
   runSlotJobAt,
-  tapPush,
-} from '../support/browser/alertSteps';
-import { expect, getButton, getVisibleText, test } from '../support/browser/fixtures';
-import { openDrawerEntry, signIn } from '../support/browser/managerApp';
-import { closeSheetWith, openPicker, openSchedulesTab } from '../support/browser/scheduleSteps';
+} from '../support/browser/siteFixtures';
 import { getCard } from '../support/browser/siteScreens';
+import { answerStandIn, tapPush } from '../support/browser/standInSteps';
 
 function getRadio(page, name) {
   return page.getByRole('radio', { name, exact: true });

@@ -4,12 +4,12 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import { subMinutes } from 'date-fns/subMinutes';
 import { createCleaner, createManager, createSite, createZone } from '../../dev/data/builders';
 import { backend } from '../../dev/data/directCalls';
-import { answerStandIn, getStandIn } from '../support/browser/alertSteps';
 import { openAccessLink, scanZone, signInCleaner, test } from '../support/browser/companionApp';
 import { expect, getButton, restartOffline, waitUntilStored } from '../support/browser/fixtures';
 import { openLog } from '../support/browser/logScreens';
 import { signIn } from '../support/browser/managerApp';
 import { openCard } from '../support/browser/siteScreens';
+import { answerStandIn, getStandIn } from '../support/browser/standInSteps';
 
 async function createCompany() {
   const manager = await createManager();

@@ -1,7 +1,6 @@
 import { formatTime } from '@tidystamp/domain';
 import { generateEmail, TEST_PASSWORD } from '../../dev/data/builders';
 import { getChromiumLaunchOptions } from '../../dev/previews/chromium';
-import { getStandIn } from '../support/browser/alertSteps';
 import { openAppLink, test } from '../support/browser/companionApp';
 import { downloadFile } from '../support/browser/downloadFile';
 import { FAKE_CAMERA_ARGUMENTS, setCameraImage } from '../support/browser/fakeCamera';
@@ -9,6 +8,7 @@ import { expect, getButton } from '../support/browser/fixtures';
 import { MANAGER_URL, openDrawerEntry } from '../support/browser/managerApp';
 import { openCard } from '../support/browser/siteScreens';
 import { renderPdfPages } from '../support/pdf';
+import { getStandIn } from '../support/browser/standInSteps';
 
 test.use({ launchOptions: getChromiumLaunchOptions(FAKE_CAMERA_ARGUMENTS) });
 

@@ -14,8 +14,9 @@ import {
   pinchElement,
 } from '../support/browser/gestures';
 import { getIssueCards, submitIssue } from '../support/browser/issueScreens';
-import { createStaffedSite, selectFilterOption } from '../support/browser/logScreens';
+import { selectFilterOption } from '../support/browser/logScreens';
 import { openDrawerEntry, signIn } from '../support/browser/managerApp';
+import { createStaffedSite } from '../support/browser/siteFixtures';
 import { openCard } from '../support/browser/siteScreens';
 
 async function openIssueWithPhotos(page) {

@@ -15,14 +15,13 @@ import {
   waitUntilStored,
 } from '../support/browser/fixtures';
 import {
-  createStaffedSite,
-  getIsoTimeAgo,
   getScanRows,
   openLog,
   openMemberScans,
   selectFilterOption,
 } from '../support/browser/logScreens';
 import { signIn } from '../support/browser/managerApp';
+import { createStaffedSite, getIsoTimeAgo } from '../support/browser/siteFixtures';
 import { expectListTitles, listRowTitles } from '../support/browser/virtualLists';
 
 const DAY_MINUTES = 24 * 60;

@@ -1,7 +1,8 @@
-import { answerStandIn, createGym, getStandIn } from '../support/browser/alertSteps';
 import { expect, getButton, test } from '../support/browser/fixtures';
 import { signIn } from '../support/browser/managerApp';
+import { createGym } from '../support/browser/siteFixtures';
 import { openCard } from '../support/browser/siteScreens';
+import { answerStandIn, getStandIn } from '../support/browser/standInSteps';
 
 async function openWriteScreen(page) {
   const { manager, zones } = await createGym({ zoneNames: ['Lobby', 'Kitchen'] });

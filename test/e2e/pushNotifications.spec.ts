@@ -1,14 +1,9 @@
 import { createManager } from '../../dev/data/builders';
 import { signOut, submitSignIn } from '../support/browser/accountSteps';
-import {
-  createGym,
-  getPushTokens,
-  grantNotifications,
-  launchFromPush,
-  raiseAlerts,
-} from '../support/browser/alertSteps';
 import { expect, getButton, test } from '../support/browser/fixtures';
 import { openDrawerEntry, signIn } from '../support/browser/managerApp';
+import { createGym, getPushTokens, raiseAlerts } from '../support/browser/siteFixtures';
+import { grantNotifications, launchFromPush } from '../support/browser/standInSteps';
 
 async function signOutOffline(page) {
   const manager = await createManager();

@@ -1,10 +1,10 @@
 import { addLocalDays, getLocalDate } from '@tidystamp/domain';
 import { createSchedule } from '../../dev/data/builders';
 import { backend } from '../../dev/data/directCalls';
-import { createGym } from '../support/browser/alertSteps';
 import { pressCalendarDay } from '../support/browser/calendar';
 import { expect, getButton, getVisibleText, test } from '../support/browser/fixtures';
 import { openSchedulesTab } from '../support/browser/scheduleSteps';
+import { createGym } from '../support/browser/siteFixtures';
 import { confirmDialog, getCard, selectMenuEntry } from '../support/browser/siteScreens';
 
 /** Opens a site that has one cleaning each evening. */

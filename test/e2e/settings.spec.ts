@@ -1,10 +1,11 @@
 import { createManager, createSite, TEST_PASSWORD } from '../../dev/data/builders';
 import { backend } from '../../dev/data/directCalls';
 import { getField, getHeading, signOut, submitSignIn } from '../support/browser/accountSteps';
-import { getPushTokens, grantNotifications } from '../support/browser/alertSteps';
 import { expect, getButton, readStorage, test, waitUntilStored } from '../support/browser/fixtures';
 import { openDrawerEntry, signIn } from '../support/browser/managerApp';
+import { getPushTokens } from '../support/browser/siteFixtures';
 import { getCard } from '../support/browser/siteScreens';
+import { grantNotifications } from '../support/browser/standInSteps';
 
 async function readUser({ userId }) {
   return (await backend.database.users.doc(userId).get()).data();

@@ -3,7 +3,6 @@ import { range } from 'es-toolkit';
 import { createManager, createSite } from '../../dev/data/builders';
 import { backend } from '../../dev/data/directCalls';
 import { getField, signOut } from '../support/browser/accountSteps';
-import { getStandIn } from '../support/browser/alertSteps';
 import { downloadFile } from '../support/browser/downloadFile';
 import {
   expect,
@@ -16,6 +15,7 @@ import {
 import { openDrawerEntry, signIn } from '../support/browser/managerApp';
 import { confirmDialog, openCard } from '../support/browser/siteScreens';
 import { decodeQrCodes, renderPdfPages } from '../support/pdf';
+import { getStandIn } from '../support/browser/standInSteps';
 
 /** Counts the pointer events that reach the page, and returns a function that reads the count. */
 async function startTapCounter(page) {

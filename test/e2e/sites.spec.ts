@@ -11,7 +11,6 @@ import {
 } from '../../dev/data/builders';
 import { backend } from '../../dev/data/directCalls';
 import { findTimeZoneAtHour } from '../../dev/data/findTimeZone';
-import { createGym } from '../support/browser/alertSteps';
 import { downloadFile } from '../support/browser/downloadFile';
 import {
   expect,
@@ -21,8 +20,8 @@ import {
   test,
   waitUntilStored,
 } from '../support/browser/fixtures';
-import { createStaffedSite } from '../support/browser/logScreens';
 import { signIn } from '../support/browser/managerApp';
+import { createGym, createStaffedSite } from '../support/browser/siteFixtures';
 import { confirmDialog, getCard, openCard, selectMenuEntry } from '../support/browser/siteScreens';
 import { decodeQrCodes, extractPdfText, renderPdfPages } from '../support/pdf';
 

@@ -1,11 +1,11 @@
 import { LANGUAGES } from '@tidystamp/domain';
 import { createCleaner, createSite, submitScan } from '../../dev/data/builders';
-import { createGym, getInstantToday, raiseAlerts } from '../support/browser/alertSteps';
 import { captureScreen } from '../support/browser/captureScreen';
 import { getButton, getVisibleText, test } from '../support/browser/fixtures';
 import { LONG_ZONE_NAME } from '../support/browser/longNames';
 import { getManagerTranslator, openDrawerEntry, signIn } from '../support/browser/managerApp';
 import { closeSheetWith } from '../support/browser/scheduleSteps';
+import { createGym, getInstantToday, raiseAlerts } from '../support/browser/siteFixtures';
 import { getCard } from '../support/browser/siteScreens';
 
 for (const language of LANGUAGES) {

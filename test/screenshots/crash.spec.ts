@@ -1,9 +1,9 @@
 import { LANGUAGES } from '@tidystamp/domain';
 import { backend } from '../../dev/data/directCalls';
-import { createGym } from '../support/browser/alertSteps';
 import { captureScreen } from '../support/browser/captureScreen';
 import { test } from '../support/browser/fixtures';
 import { getManagerTranslator, signIn } from '../support/browser/managerApp';
+import { createGym } from '../support/browser/siteFixtures';
 
 for (const language of LANGUAGES) {
   test(`crash (${language})`, async ({ page }) => {

@@ -3,13 +3,10 @@ import { createCleaner, createSite, createZone } from '../../dev/data/builders';
 import { captureScreen } from '../support/browser/captureScreen';
 import { getButton, getVisibleText, test } from '../support/browser/fixtures';
 import { getIssueCards, ISSUE_TEXT, submitIssue } from '../support/browser/issueScreens';
-import {
-  createStaffedSite,
-  getIsoTimeAgo,
-  selectFilterOption,
-} from '../support/browser/logScreens';
+import { selectFilterOption } from '../support/browser/logScreens';
 import { LONG_ZONE_NAME } from '../support/browser/longNames';
 import { getManagerTranslator, openDrawerEntry, signIn } from '../support/browser/managerApp';
+import { createStaffedSite, getIsoTimeAgo } from '../support/browser/siteFixtures';
 import { openCard } from '../support/browser/siteScreens';
 
 async function submitSampleIssues({ manager, site, cleaner }) {

@@ -1,5 +1,4 @@
 import { LANGUAGES } from '@tidystamp/domain';
-import { createGym } from '../support/browser/alertSteps';
 import { captureScreen } from '../support/browser/captureScreen';
 import { getButton, test } from '../support/browser/fixtures';
 import {
@@ -8,6 +7,7 @@ import {
   openDrawerEntry,
   signIn,
 } from '../support/browser/managerApp';
+import { createGym } from '../support/browser/siteFixtures';
 import { openCard } from '../support/browser/siteScreens';
 
 for (const language of LANGUAGES) {

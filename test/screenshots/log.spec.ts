@@ -10,8 +10,6 @@ import {
 import { captureScreen } from '../support/browser/captureScreen';
 import { getButton, getVisibleText, test } from '../support/browser/fixtures';
 import {
-  createStaffedSite,
-  getIsoTimeAgo,
   getScanRows,
   openLog,
   openMemberScans,
@@ -19,6 +17,7 @@ import {
 } from '../support/browser/logScreens';
 import { LONG_ZONE_NAME } from '../support/browser/longNames';
 import { getManagerTranslator, signIn } from '../support/browser/managerApp';
+import { createStaffedSite, getIsoTimeAgo } from '../support/browser/siteFixtures';
 import { openCard } from '../support/browser/siteScreens';
 
 /** Two days of scans at "Gym North", among them a rejected scan and a late upload. */

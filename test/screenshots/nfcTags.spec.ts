@@ -1,10 +1,11 @@
 import { LANGUAGES } from '@tidystamp/domain';
-import { answerStandIn, createGym } from '../support/browser/alertSteps';
 import { captureScreen } from '../support/browser/captureScreen';
 import { getButton, test } from '../support/browser/fixtures';
 import { LONG_ZONE_NAME } from '../support/browser/longNames';
 import { getManagerTranslator, signIn } from '../support/browser/managerApp';
+import { createGym } from '../support/browser/siteFixtures';
 import { openCard } from '../support/browser/siteScreens';
+import { answerStandIn } from '../support/browser/standInSteps';
 
 const FAILURE_CHOICES = {
   'read-only': 'Read-only tag',

@@ -1,12 +1,12 @@
 import { addLocalDays, getLocalDate, LANGUAGES } from '@tidystamp/domain';
 import { createSchedule, createZone } from '../../dev/data/builders';
-import { createGym } from '../support/browser/alertSteps';
 import { pressCalendarDay } from '../support/browser/calendar';
 import { captureScreen } from '../support/browser/captureScreen';
 import { getButton, test } from '../support/browser/fixtures';
 import { LONG_ZONE_NAME } from '../support/browser/longNames';
 import { getManagerTranslator } from '../support/browser/managerApp';
 import { closeSheetWith, openPicker, openSchedulesTab } from '../support/browser/scheduleSteps';
+import { createGym } from '../support/browser/siteFixtures';
 import { selectMenuEntry } from '../support/browser/siteScreens';
 
 const ZONE_TYPES_BY_NAME = {

@@ -1,18 +1,5 @@
-import { subMinutes } from 'date-fns/subMinutes';
-import { createCleaner } from '../../../dev/data/builders';
-import { createGym } from './alertSteps';
 import { getManagerTranslator, openDrawerEntry } from './managerApp';
 import { openCard } from './siteScreens';
-
-/** "Gym North", where it is 14:xx now, with the zone "Lobby" and the cleaner "Rosa Ortega". */
-export async function createStaffedSite(language = 'en') {
-  const { manager, site, zones } = await createGym({ language });
-  return { manager, site, zone: zones[0], cleaner: await createCleaner(manager, [site]) };
-}
-
-export function getIsoTimeAgo(ageMinutes) {
-  return subMinutes(new Date(), ageMinutes).toISOString();
-}
 
 export async function openLog(page, language = 'en') {
   await openCard(page, 'Gym North');

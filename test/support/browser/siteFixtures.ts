@@ -1,10 +1,16 @@
 import { getInstant, getLocalDate } from '@tidystamp/domain';
 import { markOverdueSlots } from '@tidystamp/functions/slots/markOverdueSlots';
+import { subMinutes } from 'date-fns/subMinutes';
 import { getFunctionUrl } from '../../../dev/backend/emulatorApi';
-import { createManager, createSchedule, createSite, createZone } from '../../../dev/data/builders';
+import {
+  createCleaner,
+  createManager,
+  createSchedule,
+  createSite,
+  createZone,
+} from '../../../dev/data/builders';
 import { backend } from '../../../dev/data/directCalls';
 import { findTimeZoneAtHour } from '../../../dev/data/findTimeZone';
-import { getButton } from './fixtures';
 
 /** A manager with the site "Gym North", where the current hour is `localHour`. */
 export async function createGym({ localHour = 14, zoneNames = ['Lobby'], language } = {}) {
@@ -13,6 +19,16 @@ export async function createGym({ localHour = 14, zoneNames = ['Lobby'], languag
   const zones = [];
   for (const name of zoneNames) zones.push(await createZone(manager, site, { name }));
   return { manager, site, zones };
+}
+
+/** "Gym North", where it is 14:xx now, with the zone "Lobby" and the cleaner "Rosa Ortega". */
+export async function createStaffedSite(language = 'en') {
+  const { manager, site, zones } = await createGym({ language });
+  return { manager, site, zone: zones[0], cleaner: await createCleaner(manager, [site]) };
+}
+
+export function getIsoTimeAgo(ageMinutes) {
+  return subMinutes(new Date(), ageMinutes).toISOString();
 }
 
 export function getInstantToday({ timeZone }, localTime) {
@@ -39,34 +55,4 @@ export async function runSlotJobAt(site, localTime) {
 
 export async function getPushTokens({ userId }) {
   return (await backend.database.users.doc(userId).get()).data().pushTokens;
-}
-
-export function grantNotifications(page) {
-  return page.addInitScript(() =>
-    localStorage.setItem('standIn:notificationPermission', 'granted'),
-  );
-}
-
-export function getStandIn(page, title) {
-  return page.getByRole('complementary', { name: title });
-}
-
-export function answerStandIn(page, title, choice) {
-  return getButton(getStandIn(page, title), choice).click();
-}
-
-export async function tapPush(page, pushMessage) {
-  await page.evaluate(
-    (detail) => window.dispatchEvent(new CustomEvent('standIn:push', { detail })),
-    pushMessage,
-  );
-  await answerStandIn(page, 'Push notification', 'Open');
-}
-
-export async function launchFromPush(page, pushData) {
-  await page.evaluate(
-    (data) => localStorage.setItem('standIn:tappedPush', JSON.stringify(data)),
-    pushData,
-  );
-  await page.reload();
 }
