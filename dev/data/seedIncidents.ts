@@ -23,11 +23,9 @@ function findZoneAndCleaner(
 }
 
 export async function acknowledgeOlderAlerts({ manager }: SeededCompany): Promise<void> {
-  const missedSlots = await listRecords(
-    backend.database.slots.where('orgId', '==', manager.orgId).where('status', '==', 'missed'),
-  );
-  const olderSlots = missedSlots.filter(
-    (slot) => slot.dueEnd < subHours(new Date(), OPEN_ALERT_HOURS),
+  const slots = await listRecords(backend.database.slots.where('orgId', '==', manager.orgId));
+  const olderSlots = slots.filter(
+    ({ status, dueEnd }) => status === 'missed' && dueEnd < subHours(new Date(), OPEN_ALERT_HOURS),
   );
   for (const [index, slot] of olderSlots.entries()) {
     // One index past the reasons leaves some alerts without a reason.
