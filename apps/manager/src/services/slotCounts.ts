@@ -8,7 +8,7 @@ import {
   type Slot,
 } from '@tidystamp/domain';
 import { chunk, groupBy, sortBy } from 'es-toolkit/array';
-import { sum, sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math';
 import { startAfter, where, type QueryConstraint } from 'firebase/firestore';
 import { buildRunningWindowConstraints } from './currentSlots';
 import { countRecords, fetchRecords, type DataScope } from './scopedQueries';
