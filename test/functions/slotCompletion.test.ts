@@ -37,7 +37,7 @@ describe('a 10:00 to 12:00 slot with 10 minutes of grace', () => {
       {
         tokens: [pushToken],
         title: 'Missed cleaning at Gym North',
-        body: 'Lobby · Mar 1, 10:00 AM – 12:00 PM',
+        body: 'Lobby · Mar 1, 10:00\u00a0AM – 12:00\u00a0PM',
         data: { type: 'missed', siteId: site.id, zoneId: zone.id, slotId: slot.id },
       },
     ]);

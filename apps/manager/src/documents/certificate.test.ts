@@ -165,5 +165,5 @@ test('more than 15,000 rows of missed cleanings also continue in a numbered file
 
   const documents = await buildDocuments({ zones, slots });
 
-  expect(documents.map(({ bodyHtml }) => bodyHtml.match(/6 – 8 AM/g).length)).toEqual([15_000, 1]);
+  expect(documents.map(({ bodyHtml }) => bodyHtml.match(/6 – 8\sAM/g).length)).toEqual([15_000, 1]);
 });

@@ -1,7 +1,7 @@
 import { formatDateRange, formatDateTime, formatLocalTimeRange } from './formatting';
 
 test.each([
-  ['en', 'Jan 8, 2027, 9:41 PM'],
+  ['en', 'Jan 8, 2027, 9:41\u00a0PM'],
   ['es', '8 ene 2027, 21:41'],
 ])("formats a datetime in %s and in the site's time zone", (language, expected) => {
   expect(formatDateTime(new Date('2027-01-09T02:41Z'), 'America/New_York', language)).toBe(
@@ -10,9 +10,9 @@ test.each([
 });
 
 test.each([
-  ['12:00', '14:00', 'full', 'en', '12:00 – 2:00 PM'],
-  ['10:00', '12:30', 'compact', 'en', '10 AM – 12:30 PM'],
-  ['06:00', '00:00', 'compact', 'en', '6 AM – 12 AM'],
+  ['12:00', '14:00', 'full', 'en', '12:00 – 2:00\u00a0PM'],
+  ['10:00', '12:30', 'compact', 'en', '10\u00a0AM – 12:30\u00a0PM'],
+  ['06:00', '00:00', 'compact', 'en', '6\u00a0AM – 12\u00a0AM'],
   ['08:00', '18:00', 'compact', 'es', '8:00 – 18:00'],
 ])('formats %s to %s as %s in %s', (startTime, endTime, style, language, expected) => {
   expect(formatLocalTimeRange(startTime, endTime, style, language)).toBe(expected);

@@ -23,6 +23,7 @@ const DATE_PATTERNS = {
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
 const REFERENCE_SUNDAY: LocalDate = '2023-01-01';
+const NO_BREAK_SPACE = '\u00a0';
 
 export function formatLocalDate(
   localDate: LocalDate,
@@ -59,12 +60,12 @@ export function formatDateRange(
   return formatEnds('monthDay', 'day') + (style === 'monthDayYear' ? `, ${year}` : '');
 }
 
-/** "2:41 PM" in English and "14:41" in Spanish. */
+/** "2:41 PM" with a no-break space in English, and "14:41" in Spanish. */
 export function formatLocalTime(localTime: LocalTime, language: Language): string {
   const hour = Number(localTime.slice(0, 2));
   const minutes = localTime.slice(3, 5);
   if (language === 'es') return `${hour}:${minutes}`;
-  return `${hour % 12 || 12}:${minutes} ${hour < 12 ? 'AM' : 'PM'}`;
+  return `${hour % 12 || 12}:${minutes}${NO_BREAK_SPACE}${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 export function formatTime(instant: Date, timeZone: string, language: Language): string {
