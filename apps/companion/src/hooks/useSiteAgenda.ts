@@ -2,12 +2,12 @@ import { buildSiteAgenda, type LocalScan, type SiteAgenda } from '@tidystamp/dom
 import { useMemo } from 'react';
 import { useSessionStore } from '../store/sessionStore';
 import { useAssignments } from './useAssignments';
-import { useUploadState } from './useUploads';
+import { useItemsWhileFocused } from './useUploads';
 import { useZoneDirectory } from './useZoneDirectory';
 
 /** This phone's scans that count, or may still count. */
 function useLocalScans(): LocalScan[] {
-  const items = useUploadState((state) => state.items);
+  const items = useItemsWhileFocused();
   const { findItemZone } = useZoneDirectory();
   return useMemo(
     () =>

@@ -1,4 +1,6 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { noop } from 'es-toolkit/function';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { getUploadQueue, startAutomaticUploads } from '../services/uploads/memberQueues';
 import type { UploadItem, UploadStatus } from '../services/uploads/uploadItems';
@@ -18,6 +20,13 @@ export function useAutomaticUploads(): void {
 
 export function useUploadState<Selection>(selector: (state: UploadState) => Selection): Selection {
   return useStore(useUploadQueue().store, selector);
+}
+
+/** A covered screen is not subscribed, so that its render does not delay a scan's confirmation. */
+export function useItemsWhileFocused(): UploadItem[] {
+  const { store } = useUploadQueue();
+  const subscribe = useIsFocused() ? store.subscribe : () => noop;
+  return useSyncExternalStore(subscribe, () => store.getState().items);
 }
 
 /** Without `kind`, counts scans and issues together. */
