@@ -192,6 +192,6 @@ export async function createSchedule(
   return getOwnedRecord(database.schedules.doc(request.scheduleId), manager.orgId);
 }
 
-export function runSlotJobNow(): Promise<void> {
-  return runSlotJob(backend);
+export function runSlotJobNow(pushSender = backend.pushSender): Promise<void> {
+  return runSlotJob({ ...backend, pushSender });
 }

@@ -10,12 +10,19 @@ import { startBackend } from '../backend/startBackend';
 import { runSlotJobNow, TEST_PASSWORD } from '../data/builders';
 import { seedCompany, type SeededCompany } from '../data/seedCompany';
 import { LOOPBACK_HOST, PORTS } from '../environment';
+import { createInMemoryPushSender } from '../functions/inMemoryPushSender';
 import { getChromiumLaunchOptions } from '../previews/chromium';
 import { APP_NAMES, getPreviewPort, getPreviewUrl, type AppName } from '../previews/previewApps';
 import { startPrintService } from '../previews/startPrintService';
 
 /** The emulator never fires a scheduled function. */
 const SLOT_JOB_INTERVAL_MS = 60_000;
+
+async function runSlotJobAndPrintPushes(): Promise<void> {
+  const pushSender = createInMemoryPushSender();
+  await runSlotJobNow(pushSender);
+  for (const { title, body } of pushSender.pushMessages) console.log(`Push: ${title} · ${body}`);
+}
 
 /** Resolves when the app's bundler exits. */
 function runBundler(appName: AppName, lan: boolean, signal: AbortSignal): Promise<unknown> {
@@ -84,7 +91,7 @@ runUntilInterrupted(async (signal) => {
   const backend = await startBackend({ lan, signal });
   const printService = startPrintService();
   const slotJobTimer = setInterval(
-    () => runSlotJobNow().catch(console.error),
+    () => runSlotJobAndPrintPushes().catch(console.error),
     SLOT_JOB_INTERVAL_MS,
   );
   const bundlerController = new AbortController();
