@@ -76,6 +76,7 @@ const useStyles = createStylesHook((palette) => ({
   },
   message: { minHeight: 80, maxWidth: '100%' },
   instruction: {
+    maxWidth: 320,
     overflow: 'hidden',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

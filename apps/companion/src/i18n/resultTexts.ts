@@ -27,6 +27,6 @@ export const resultTexts = defineTranslations({
     nextZone: 'Sigue: {{zone}}',
     scanNext: 'Escanear otra zona',
     scanAgain: 'Escanear de nuevo',
-    reportProblem: 'Reportar un problema aquí',
+    reportProblem: 'Reportar un problema',
   },
 });

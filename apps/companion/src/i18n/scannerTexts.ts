@@ -11,7 +11,7 @@ export const scannerTexts = defineTranslations({
     readTag: 'Tap an NFC tag instead',
     nfcSheetPrompt: 'Hold the top of the phone to the tag.',
     nfcFailed: "We couldn't read the tag. Hold the phone still on it and try again.",
-    nfcReady: 'Or hold the back of the phone to the NFC tag',
+    nfcReady: 'Or hold the back of the phone to the NFC\u00a0tag',
     turnNfcOn: 'Turn on NFC to tap tags',
     allowCamera: 'Allow camera',
     camera: {

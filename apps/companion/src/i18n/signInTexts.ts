@@ -7,7 +7,7 @@ export const signInTexts = defineTranslations({
     signingIn: 'Signing you in…',
     scanLink: "Scan my manager's screen",
     pasteLink: 'Paste my link',
-    scannerTitle: 'Scan your access link',
+    scannerTitle: 'Scan your link',
     scannerInstruction: "Point the camera at your manager's screen",
     notALink: "That isn't an access link. Ask your manager to show your link as a QR code.",
     signInFirst: 'Sign in with your link first, then scan the label.',

@@ -45,7 +45,7 @@ export const todayTexts = defineTranslations({
     chooseSite: 'Tus sitios',
     progress_one: '{{doneCount}} de {{count}} limpieza hecha hoy',
     progress_other: '{{doneCount}} de {{count}} limpiezas hechas hoy',
-    nothingScheduled: 'Nada programado para hoy',
+    nothingScheduled: 'Nada programado hoy',
     zones: 'Zonas',
     groups: {
       due: 'Toca limpiar ahora',
@@ -76,7 +76,7 @@ export const todayTexts = defineTranslations({
     },
     notLoaded: {
       title: 'No pudimos cargar tus zonas',
-      message: 'Igual puedes escanear. Tus escaneos se guardan en este teléfono.',
+      message: 'Aún puedes escanear. Todo se guarda en este teléfono.',
     },
   },
 });

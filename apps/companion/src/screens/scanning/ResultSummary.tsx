@@ -16,6 +16,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 /** Below this window height, or above this title length, the full size would need scrolling. */
 const MIN_FULL_SIZE_HEIGHT = 760;
 const MAX_FULL_SIZE_TITLE_LENGTH = 36;
+/** Up to this length, a title in display type fits the compact layout too. */
+const MAX_SHORT_TITLE_LENGTH = 22;
 
 interface ResultSummaryProps extends PropsWithChildren {
   icon: LucideIcon;
@@ -41,7 +43,7 @@ export function ResultSummary({ icon, tone, title, children }: ResultSummaryProp
       </View>
       <Text
         role="heading"
-        variant={isCompact ? 'title' : 'display'}
+        variant={isCompact && title.length > MAX_SHORT_TITLE_LENGTH ? 'title' : 'display'}
         align="center"
         style={styles.title}
       >
