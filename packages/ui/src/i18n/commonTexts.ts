@@ -33,7 +33,7 @@ export const commonTexts = {
       done: 'Listo',
       hidePassword: 'Ocultar contraseña',
       more: 'Más opciones',
-      openSettings: 'Abrir ajustes del teléfono',
+      openSettings: 'Abrir ajustes',
       retry: 'Reintentar',
       save: 'Guardar',
       search: 'Buscar',

@@ -38,6 +38,7 @@ export function List<Item>({
       ItemSeparatorComponent={variant === 'cards' ? CardGap : undefined}
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD }}
       contentContainerStyle={{
+        flexGrow: props.data?.length === 0 ? 1 : 0,
         padding: spacing.lg,
         paddingBottom: insets.bottom + spacing.lg + buttonClearance,
       }}

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: spacing.md, maxWidth: '100%' },
   message: { width: '100%', maxWidth: 320 },
-  action: { marginTop: spacing.md, paddingHorizontal: 20 },
+  action: { minWidth: 128, marginTop: spacing.md, paddingHorizontal: 20 },
 });
