@@ -37,7 +37,7 @@ export const authTexts = defineTranslations({
     join: {
       title: 'Invitation',
       heading: 'Join {{organizationName}}',
-      introduction: "You're invited as a supervisor with {{email}}.",
+      introduction: "You're invited as a supervisor. You'll sign in with {{email}}.",
       passwordHint:
         'At least {{minLength}} characters. If you already have an account, use its password.',
       submit: 'Join',
@@ -71,7 +71,7 @@ export const authTexts = defineTranslations({
       submit: 'Enviar enlace',
       sentTitle: 'Revisa tu correo',
       sentMessage:
-        'Si {{email}} tiene una cuenta, va en camino un enlace para elegir una contraseña nueva. Revisa también el correo no deseado.',
+        'Si {{email}} tiene una cuenta, recibirás un enlace para elegir una contraseña nueva. Revisa también el correo no deseado.',
     },
     organization: {
       title: 'Completa tu cuenta',
@@ -89,7 +89,7 @@ export const authTexts = defineTranslations({
     join: {
       title: 'Invitación',
       heading: 'Únete a {{organizationName}}',
-      introduction: 'Te invitaron a supervisar con {{email}}.',
+      introduction: 'Te invitaron a supervisar. Entrarás con {{email}}.',
       passwordHint:
         'Al menos {{minLength}} caracteres. Si ya tienes una cuenta, usa su contraseña.',
       submit: 'Unirme',

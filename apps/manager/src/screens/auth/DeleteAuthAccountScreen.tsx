@@ -1,4 +1,5 @@
-import { Text } from '@tidystamp/ui';
+import { Card, IconTile, Text } from '@tidystamp/ui';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountForm } from '../../components/DeleteAccountForm';
@@ -11,7 +12,10 @@ export function DeleteAuthAccountScreen(): ReactNode {
   const email = useAuthAccount()?.email;
   return (
     <AuthFormScreen title={t('settings.deletion.title')}>
-      <Text color="textSecondary">{t('settings.deletion.accountOnly', { email })}</Text>
+      <Card>
+        <IconTile icon={TriangleAlert} tone="missed" />
+        <Text>{t('settings.deletion.accountOnly', { email })}</Text>
+      </Card>
       <DeleteAccountForm />
     </AuthFormScreen>
   );

@@ -3,7 +3,6 @@ import { LIMITS, nameField, newPasswordField, getFailureReason } from '@tidystam
 import {
   Button,
   Card,
-  Column,
   Logo,
   Row,
   Text,
@@ -81,13 +80,11 @@ export function JoinForm({ inviteCode, invite, onClose }: JoinFormProps): ReactN
       <Card>
         <Row gap="md">
           <Logo size={48} />
-          <Column grow gap="xs">
-            <Text role="heading" variant="heading">
-              {t('auth.join.heading', { organizationName })}
-            </Text>
-            <Text variant="caption">{t('auth.join.introduction', { email })}</Text>
-          </Column>
+          <Text role="heading" variant="heading">
+            {t('auth.join.heading', { organizationName })}
+          </Text>
         </Row>
+        <Text variant="caption">{t('auth.join.introduction', { email })}</Text>
       </Card>
       <UserNameField
         control={form.control}
