@@ -54,7 +54,7 @@ export const issueTexts = defineTranslations({
     photoFailed: 'No se puede mostrar esta foto.',
     previousPhoto: 'Foto anterior',
     nextPhoto: 'Foto siguiente',
-    zoomHint: 'Pellizca o toca dos veces para ampliar',
+    zoomHint: 'Toca dos veces para ampliar',
     note: 'Nota de la solución (opcional)',
     notePlaceholder: '¿Qué se hizo?',
     resolve: 'Marcar como resuelto',

@@ -92,7 +92,7 @@ export const scanTexts = defineTranslations({
         'Una limpieza solo cuenta si se escanea el código QR o la etiqueta NFC de la zona.',
       unknown_code: 'Este código no está en ninguna de tus etiquetas. Puede ser de otra empresa.',
       stale_code:
-        'Esta zona tiene un código más nuevo. Cambia su etiqueta impresa y vuelve a grabar la NFC.',
+        'Esta zona tiene un código más nuevo. Cambia el QR impreso y vuelve a grabar la etiqueta NFC.',
       zone_archived: 'Esta zona ya estaba archivada cuando llegó el escaneo.',
       not_assigned: 'Esta persona no tenía asignado el sitio cuando llegó el escaneo.',
       clock:

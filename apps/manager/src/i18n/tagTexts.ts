@@ -86,7 +86,7 @@ export const tagTexts = defineTranslations({
         message: 'Este teléfono no puede grabarla. Usa una etiqueta NTAG213, 215 o 216.',
       },
       stale_code: {
-        title: 'El código de la zona acaba de cambiar',
+        title: 'El código de la zona cambió',
         message: 'Esta etiqueta tiene el código anterior, que ya no cuenta. Grábala de nuevo.',
       },
       connection_lost: {

@@ -53,7 +53,7 @@ export const commonTexts = {
       loading: 'Cargando',
       errorTitle: 'No pudimos cargar esto',
       noResultsTitle: 'No hay coincidencias',
-      noResultsMessage: 'Prueba con otra búsqueda o con menos filtros.',
+      noResultsMessage: 'Prueba otra búsqueda o quita filtros.',
     },
   }),
   discard: defineTranslations({
