@@ -26,6 +26,8 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Looks disabled but still calls `onPress`, which can then explain why. */
   isDimmed?: boolean;
+  /** Truncates a label that contains a user's text, such as a zone name. */
+  numberOfLines?: number;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -39,6 +41,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   isDimmed = false,
+  numberOfLines,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactNode {
@@ -67,7 +70,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}
       {!isLoading && icon && <Icon icon={icon} color={color} size={isLarge ? 24 : 20} />}
-      <Text variant={isLarge ? 'title' : 'strong'} color={color} align="center">
+      <Text
+        variant={isLarge ? 'title' : 'strong'}
+        color={color}
+        align="center"
+        numberOfLines={numberOfLines}
+      >
         {label}
       </Text>
     </Pressable>

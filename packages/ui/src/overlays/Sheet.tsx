@@ -84,7 +84,7 @@ function SheetPanel({ isOpen, onClose, title, children }: SheetProps): ReactNode
       style={[styles.panel, { paddingBottom }, slideStyle]}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
+        <Text role="heading" variant="title" numberOfLines={4} style={styles.title}>
           {title}
         </Text>
         <IconButton icon={X} label={t('actions.close')} color="textSecondary" onPress={onClose} />
@@ -105,5 +105,5 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.surface,
   },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
-  title: { flex: 1, marginLeft: spacing.sm },
+  title: { flex: 1, marginLeft: spacing.sm, marginVertical: spacing.sm },
 }));

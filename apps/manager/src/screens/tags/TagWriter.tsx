@@ -67,6 +67,7 @@ export function TagWriter({ site, zone, nextZone, onSelectZone }: TagWriterProps
           <Button
             icon={ArrowRight}
             label={t('tags.nextZone', { zoneName: nextZone.name })}
+            numberOfLines={2}
             onPress={() => onSelectZone(nextZone.id)}
           />
         )}
