@@ -16,8 +16,13 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { ValidationError } from 'yup';
+
+/** Fits the longest preset on one line at the default font size. */
+const MIN_FIELD_WIDTH = 156;
+/** Keeps the field within a 320-point screen at any font size. */
+const MAX_WIDTH_SCALE = 1.8;
 
 type Minutes = number | null;
 
@@ -104,8 +109,9 @@ interface MinutesFieldProps extends MinutesChoices {
 export function MinutesField({ form, name, label, ...choices }: MinutesFieldProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
   const sheet = useDisclosure();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Column grow style={styles.field}>
+    <Column grow style={{ minWidth: MIN_FIELD_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE) }}>
       <PickerButton
         label={label}
         valueText={choices.formatMinutes(field.value)}
@@ -130,7 +136,6 @@ export function MinutesField({ form, name, label, ...choices }: MinutesFieldProp
 }
 
 const styles = StyleSheet.create({
-  field: { minWidth: 156 },
   section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   presets: { columnGap: spacing.sm },
 });

@@ -13,12 +13,16 @@ const nightShift = {
 };
 
 test.each([
-  ['Mon–Fri, 8\u00a0AM–6\u00a0PM, every 2 hours, 4 zones', 'en', { zoneIds: ['a', 'b', 'c', 'd'] }],
-  ['Mon–Fri, 8\u00a0AM–6\u00a0PM, every 90 min, no zones', 'en', { intervalMin: 90, zoneIds: [] }],
-  ['Every day, 10:30\u00a0PM–2\u00a0AM next day, once, 1 zone', 'en', nightShift],
-  ['Lun–vie, 8:00–18:00, cada hora, 2 zonas', 'es', { intervalMin: 60, zoneIds: ['a', 'b'] }],
-  ['Todos los días, 22:30–2:00 del día siguiente, una vez, 1 zona', 'es', nightShift],
-])('formats "%s"', (expectedSentence, language, overrides) => {
+  [
+    'Mon–Fri, 8\u00a0AM–6\u00a0PM,\nevery 2 hours, 4 zones',
+    'en',
+    { zoneIds: ['a', 'b', 'c', 'd'] },
+  ],
+  ['Mon–Fri, 8\u00a0AM–6\u00a0PM,\nevery 90 min, no zones', 'en', { intervalMin: 90, zoneIds: [] }],
+  ['Every day, 10:30\u00a0PM–2\u00a0AM next day,\nonce, 1 zone', 'en', nightShift],
+  ['Lun–vie, 8:00–18:00,\ncada hora, 2 zonas', 'es', { intervalMin: 60, zoneIds: ['a', 'b'] }],
+  ['Todos los días, 22:30–2:00 del día siguiente,\nuna vez, 1 zona', 'es', nightShift],
+])('formats %j', (expectedSentence, language, overrides) => {
   const t = createI18n('manager', managerAreas, language).getFixedT(language, 'manager');
 
   expect(formatScheduleSentence(buildSchedule(overrides), t, language)).toBe(expectedSentence);

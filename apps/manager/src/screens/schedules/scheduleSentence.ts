@@ -11,23 +11,21 @@ export function formatInterval(intervalMin: number | null, t: TFunction<'manager
     : t('schedules.sentence.everyMinutes', { minutes: intervalMin });
 }
 
-/** "Mon–Fri, 8 AM–6 PM, every 2 hours, 4 zones". */
+/** "Mon–Fri, 8 AM–6 PM, every 2 hours, 4 zones", with a line break after the times. */
 export function formatScheduleSentence(
   schedule: Schedule,
   t: TFunction<'manager'>,
   language: Language,
 ): string {
-  const { daysOfWeek, windowStart, windowEnd } = schedule;
+  const { daysOfWeek, windowStart, windowEnd, endsNextDay } = schedule;
   const isDaily = daysOfWeek.length === DAYS_OF_WEEK.length;
   const timeRange = formatLocalTimeRange(windowStart, windowEnd, 'compact', language).replace(
     ' – ',
     '–',
   );
-  const phrases = [
-    isDaily ? t('schedules.sentence.everyDay') : formatDaysOfWeek(daysOfWeek, language),
-    schedule.endsNextDay ? t('schedules.sentence.overnight', { window: timeRange }) : timeRange,
-    formatInterval(schedule.intervalMin, t),
-    t('schedules.sentence.zones', { count: schedule.zoneIds.length }),
-  ];
-  return upperFirst(phrases.join(', '));
+  const days = isDaily ? t('schedules.sentence.everyDay') : formatDaysOfWeek(daysOfWeek, language);
+  const times = endsNextDay ? t('schedules.sentence.overnight', { window: timeRange }) : timeRange;
+  const interval = formatInterval(schedule.intervalMin, t);
+  const zones = t('schedules.sentence.zones', { count: schedule.zoneIds.length });
+  return upperFirst(`${days}, ${times},\n${interval}, ${zones}`);
 }
