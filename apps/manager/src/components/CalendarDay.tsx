@@ -10,7 +10,7 @@ import {
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-const MARKER_SIZE = 42;
+const MARKER_SIZE = 40;
 
 /** A date's part in the selection: alone, or in a range of several dates. */
 export type DaySelection = 'none' | 'single' | 'start' | 'middle' | 'end';

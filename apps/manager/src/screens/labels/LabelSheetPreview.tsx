@@ -24,6 +24,7 @@ export function LabelSheetPreview({ zones }: { zones: Zone[] }): ReactNode {
               variant={isSingle ? 'heading' : 'label'}
               color="black"
               align="center"
+              allowFontScaling={false}
               numberOfLines={isSingle ? undefined : 1}
             >
               {zone.name}
