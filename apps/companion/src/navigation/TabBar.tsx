@@ -14,7 +14,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUnsentCount } from '../hooks/useUploads';
+import { useItemCount, useUnsentCount } from '../hooks/useUploads';
 
 const TABS = [
   { name: 'Today', icon: ListChecks, labelKey: 'today.title' },
@@ -27,6 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation('companion');
   const styles = useStyles();
   const unsentCount = useUnsentCount();
+  const badgeTone = useItemCount('failed') > 0 ? 'missed' : 'due';
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -48,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               {t(labelKey)}
             </Text>
             <View style={styles.badge}>
-              <CountBadge count={count} />
+              <CountBadge count={count} tone={badgeTone} />
             </View>
           </Touchable>
         );

@@ -17,7 +17,7 @@ export const shellTexts = defineTranslations({
     offline: 'Offline.',
     offlineWithData: 'Offline. Showing data from {{time}}.',
     offlineToast: "You're offline. Connect to the internet to do this.",
-    notCachedTitle: 'Not saved on this phone',
+    notCachedTitle: 'Not available offline',
     notCachedMessage: "This will load as soon as you're back online.",
   },
   es: {
@@ -34,9 +34,9 @@ export const shellTexts = defineTranslations({
     site: 'Sitio',
     allSites: 'Todos los sitios',
     offline: 'Sin conexión.',
-    offlineWithData: 'Sin conexión. Última actualización: {{time}}.',
+    offlineWithData: 'Sin conexión. Actualizado: {{time}}.',
     offlineToast: 'No tienes conexión. Conéctate a internet para hacer esto.',
-    notCachedTitle: 'No está guardado en este teléfono',
+    notCachedTitle: 'No disponible sin conexión',
     notCachedMessage: 'Se cargará en cuanto vuelvas a tener conexión.',
   },
 });

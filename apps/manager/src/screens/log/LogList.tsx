@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { getInstantRange, getLocalDate, type Site } from '@tidystamp/domain';
 import {
   EmptyState,
@@ -11,6 +12,7 @@ import {
   useCurrentTime,
   useTimeFormatters,
 } from '@tidystamp/ui';
+import Printer from 'lucide-react-native/icons/printer';
 import Radio from 'lucide-react-native/icons/radio';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -50,6 +52,7 @@ function ConnectionBadge({
 
 export function LogList({ site, filter, onClearFilters }: LogListProps): ReactNode {
   const { t } = useTranslation('manager');
+  const navigation = useNavigation();
   const { formatDayLabel } = useTimeFormatters();
   const { openScanSheet, scanSheet } = useScanSheet();
   const { id: siteId, timeZone } = site;
@@ -100,6 +103,12 @@ export function LogList({ site, filter, onClearFilters }: LogListProps): ReactNo
 
   if (!items) return <QueryFallback queries={[firstPageQuery]} variant="rows" count={7} />;
   if (items.length === 0) {
+    const printAction = {
+      icon: Printer,
+      label: t('sites.printAllLabels'),
+      variant: 'secondary' as const,
+      onPress: () => navigation.navigate('PrintLabels', { siteId }),
+    };
     return (
       <ScrollContent onRefresh={firstPageQuery.refetch}>
         {isFiltered ? (
@@ -109,6 +118,7 @@ export function LogList({ site, filter, onClearFilters }: LogListProps): ReactNo
             icon={ScanLine}
             title={t('scans.emptyTitle')}
             message={t('scans.emptyMessage')}
+            action={zones?.some(({ archived }) => !archived) ? printAction : undefined}
           />
         )}
       </ScrollContent>
