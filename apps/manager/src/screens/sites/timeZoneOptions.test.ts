@@ -14,6 +14,10 @@ test('describes an alias with the offset and cities of its group', () => {
   expect(listTimeZoneOptions(['Asia/Calcutta'])[0].description).toMatch(/^UTC\+5:30 · .*Mumbai/);
 });
 
+test("omits the label's own city from the description", () => {
+  expect(listTimeZoneOptions(['America/Ciudad_Juarez'])[0].description).toBe('UTC−7');
+});
+
 test.each([
   ['houston', 'America/Chicago'],
   ['monterrey', 'America/Mexico_City'],

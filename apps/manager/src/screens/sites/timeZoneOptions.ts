@@ -1,7 +1,9 @@
-import { getTimeZoneCity } from '@tidystamp/domain';
+import { getSearchKey, getTimeZoneCity } from '@tidystamp/domain';
 import type { Option } from '@tidystamp/ui';
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
-import { uniqBy } from 'es-toolkit/array';
+import { compact, uniqBy } from 'es-toolkit/array';
+
+const MAX_LISTED_CITY_COUNT = 2;
 
 /** The database names places in English only. */
 const SPANISH_KEYWORDS: Record<string, string> = {
@@ -26,9 +28,13 @@ function formatUtcOffset(offsetMinutes: number): string {
 function buildOption(timeZone: string, entry: RawTimeZone | undefined): Option<string> {
   const option = { value: timeZone, label: getTimeZoneCity(timeZone) };
   if (!entry) return option;
+  const otherCities = entry.mainCities
+    .filter((city) => getSearchKey(city) !== getSearchKey(option.label))
+    .slice(0, MAX_LISTED_CITY_COUNT)
+    .join(', ');
   return {
     ...option,
-    description: `${formatUtcOffset(entry.rawOffsetInMinutes)} · ${entry.mainCities.slice(0, 3).join(', ')}`,
+    description: compact([formatUtcOffset(entry.rawOffsetInMinutes), otherCities]).join(' · '),
     keywords: [
       entry.countryName,
       entry.alternativeName,
