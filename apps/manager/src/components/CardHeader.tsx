@@ -1,6 +1,8 @@
 import { Column, Row, spacing, Text } from '@tidystamp/ui';
 import type { ReactNode } from 'react';
 
+const LINE_GAP = 2;
+
 interface CardHeaderProps {
   leading: ReactNode;
   title: string;
@@ -13,8 +15,8 @@ export function CardHeader({ leading, title, subtitle, badge }: CardHeaderProps)
   return (
     <Row gap="md">
       {leading}
-      <Column grow>
-        <Row wrap justify="space-between" style={{ columnGap: spacing.sm, rowGap: 2 }}>
+      <Column grow style={{ gap: LINE_GAP }}>
+        <Row wrap justify="space-between" style={{ columnGap: spacing.sm, rowGap: LINE_GAP }}>
           <Text variant="strong">{title}</Text>
           {badge}
         </Row>

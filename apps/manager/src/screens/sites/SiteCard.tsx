@@ -1,6 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatLocalDate, type LocalDate, type Site } from '@tidystamp/domain';
-import { Card, IconTile, ProgressBar, StatusBadge, useLanguage, type Tone } from '@tidystamp/ui';
+import {
+  Card,
+  createStylesHook,
+  IconTile,
+  ProgressBar,
+  radii,
+  StatusBadge,
+  useLanguage,
+  type Tone,
+} from '@tidystamp/ui';
 import type { LucideIcon } from 'lucide-react-native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -10,6 +19,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CardHeader } from '../../components/CardHeader';
 import { useSiteCounts } from '../../hooks/resources/useSiteCounts';
 import { useIsOffline } from '../../hooks/useConnection';
@@ -32,6 +42,7 @@ interface SiteCardProps {
 
 export const SiteCard = memo(function SiteCard({ site, today }: SiteCardProps): ReactNode {
   const { t } = useTranslation(['manager', 'common']);
+  const styles = useStyles();
   const language = useLanguage();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -60,9 +71,8 @@ export const SiteCard = memo(function SiteCard({ site, today }: SiteCardProps): 
     return totalCount > 0 && <ProgressBar {...progress} label={t('sites.progress', progress)} />;
   }
 
-  const fallbackText = t(
-    isOffline || failureReason ? 'sites.countsUnavailable' : 'common:states.loading',
-  );
+  const isUnavailable = isOffline || Boolean(failureReason);
+  const fallbackText = t(isUnavailable ? 'sites.countsUnavailable' : 'common:states.loading');
   return (
     <Card onPress={() => navigation.navigate('SiteDetail', { siteId: site.id })}>
       <CardHeader
@@ -72,6 +82,15 @@ export const SiteCard = memo(function SiteCard({ site, today }: SiteCardProps): 
         badge={counts && renderBadge(counts)}
       />
       {counts && renderProgress(counts)}
+      {!counts && !isUnavailable && <View style={styles.progressPlaceholder} />}
     </Card>
   );
 });
+
+const useStyles = createStylesHook((palette) => ({
+  progressPlaceholder: {
+    height: 8,
+    borderRadius: radii.pill,
+    backgroundColor: palette.neutralTint,
+  },
+}));
