@@ -98,17 +98,17 @@ export const zoneTexts = defineTranslations({
     archiveZone: 'Archivar zona',
     archiveTitle: '¿Archivar {{name}}?',
     archiveMessage:
-      'Saldrá de sus horarios, y sus etiquetas QR y NFC dejarán de contar. Las limpiezas anteriores seguirán en el registro y en Informes. No se puede deshacer.',
+      'Se quitará de sus horarios, y sus etiquetas QR y NFC dejarán de contar. Las limpiezas anteriores seguirán en el registro y en Informes. No se puede deshacer.',
     archived: 'Zona archivada.',
     archivedNotice: 'Esta zona está archivada. Sus etiquetas ya no cuentan.',
     qrCode: 'Código QR de {{name}}',
-    nfcWritten: 'Etiqueta NFC grabada el {{date}}',
+    nfcWritten: 'NFC grabada el {{date}}',
     printLabel: 'Imprimir / Compartir PDF',
     writeTag: 'Grabar etiqueta NFC',
     regenerate: 'Regenerar código',
     regenerateTitle: '¿Regenerar el código de {{name}}?',
     regenerateMessage:
-      'Sus etiquetas impresas y NFC dejarán de contar de inmediato. Tampoco contarán sus escaneos que aún esperan enviarse desde un teléfono. Tendrás que imprimir una etiqueta nueva y volver a grabar las NFC.',
+      'Sus etiquetas QR y NFC dejarán de contar de inmediato. Tampoco contarán los escaneos de esas etiquetas que aún no se hayan enviado. Tendrás que imprimir una etiqueta nueva y volver a grabar las NFC.',
     regenerated: 'Código nuevo listo. Imprímelo y cambia la etiqueta antigua.',
     list: {
       title: 'Agregar varias zonas',
@@ -123,7 +123,7 @@ export const zoneTexts = defineTranslations({
       added_other: '{{count}} zonas agregadas.',
       empty: 'Escribe el nombre de al menos una zona.',
       overLimit: `Un sitio puede tener como máximo ${LIMITS.zonesPerSite} zonas, y con esta lista tendría {{total}}.`,
-      invalid: 'No se agregó nada. Corrige o quita "{{name}}": {{reason}}',
+      invalid: 'No se agregó nada. Corrige o quita "{{name}}". {{reason}}',
       removeInvalid_one: 'Quitar {{count}} línea marcada',
       removeInvalid_other: 'Quitar {{count}} líneas marcadas',
       errors: {

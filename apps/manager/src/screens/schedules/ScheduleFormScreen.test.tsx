@@ -148,6 +148,6 @@ test('does not offer notifications again after a later schedule', async () => {
 
   await saveSchedule(await renderForm({ permission: 'requestable' }));
 
-  expect(await screen.findByText('Schedule saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Schedule saved.')).toBeOnTheScreen();
   expect(screen.queryByText('Turn on notifications')).toBeNull();
 });
