@@ -46,7 +46,7 @@ export const teamTexts = defineTranslations({
       qrCodeTitle: 'Sign in {{firstName}}',
       qrCodeLabel: 'QR code of the access link',
       qrCodeHint:
-        'Have {{firstName}} scan this code in Tidystamp Crew. Anyone who scans it signs in as them.',
+        'Have {{firstName}} scan this code in Tidystamp Crew. Anyone who scans it signs in as {{firstName}}.',
       shareMessage:
         'Hi {{firstName}}, {{organizationName}} uses Tidystamp Crew to record cleanings. Open this link on your phone to start. It is only for you and works for {{dayCount}} days:\n{{url}}',
     },
@@ -64,7 +64,7 @@ export const teamTexts = defineTranslations({
       subtitle: 'Past scans stay in the log',
       question: 'Disable {{firstName}}?',
       consequence:
-        "{{firstName}} is signed out and can't record cleanings. Scans still waiting on their phone count only if you enable them and they sign in again within 72 hours of the scan.",
+        '{{firstName}} will be signed out and unable to record cleanings. Scans still waiting on their phone count only if you enable them and they sign in again within 72 hours of the scan.',
     },
     enable: {
       heading: 'Access is turned off',
@@ -89,7 +89,7 @@ export const teamTexts = defineTranslations({
     noSitesAssigned: 'No tiene sitios asignados, así que sus escaneos no contarán.',
     form: {
       newTitle: 'Nueva persona',
-      editTitle: 'Editar persona',
+      editTitle: 'Editar datos',
       name: 'Nombre',
       phone: 'Teléfono',
       email: 'Correo',
@@ -99,7 +99,7 @@ export const teamTexts = defineTranslations({
       noSites: 'Aún no tienes sitios. Puedes asignarlos después.',
       language: 'Idioma',
       languageHint: 'Para su enlace y su app.',
-      submit: 'Guardar persona',
+      submit: 'Guardar datos',
     },
     link: {
       title: 'Enlace de acceso',
@@ -118,7 +118,7 @@ export const teamTexts = defineTranslations({
       qrCodeTitle: 'Dar acceso a {{firstName}}',
       qrCodeLabel: 'Código QR del enlace de acceso',
       qrCodeHint:
-        'Pide a {{firstName}} que escanee este código en Tidystamp Crew. Quien lo escanee entrará con su nombre.',
+        'Pide a {{firstName}} que escanee este código en Tidystamp Crew. Quien lo escanee entrará como {{firstName}}.',
       shareMessage:
         'Hola, {{firstName}}. {{organizationName}} usa Tidystamp Crew para registrar las limpiezas. Abre este enlace en tu teléfono para empezar. Es solo para ti y funciona durante {{dayCount}} días:\n{{url}}',
     },
@@ -136,7 +136,7 @@ export const teamTexts = defineTranslations({
       subtitle: 'Sus escaneos siguen en el registro',
       question: '¿Desactivar a {{firstName}}?',
       consequence:
-        'Se cierra la sesión de {{firstName}} y no podrá registrar limpiezas. Los escaneos pendientes en su teléfono solo cuentan si activas su acceso y vuelve a entrar dentro de las 72 horas siguientes al escaneo.',
+        'Se cerrará la sesión de {{firstName}} y no podrá registrar limpiezas. Los escaneos pendientes en su teléfono solo contarán si activas su acceso y vuelve a entrar dentro de las 72 horas siguientes al escaneo.',
     },
     enable: {
       heading: 'Acceso desactivado',
