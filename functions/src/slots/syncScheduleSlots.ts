@@ -33,12 +33,7 @@ async function commitSlotWrites(
   return true;
 }
 
-async function creditExistingScans(
-  plannedSlots: readonly Slot[],
-  { database, getCurrentTime }: InvocationContext,
-): Promise<void> {
-  const maxScannedAtMs = getCurrentTime().getTime() + MAX_CLOCK_LEAD_MS;
-  const slots = plannedSlots.filter(({ dueStart }) => dueStart.getTime() <= maxScannedAtMs);
+async function creditExistingScans(database: Database, slots: readonly Slot[]): Promise<void> {
   const scans = await listScansDuringSlots(database, slots);
   const references = slots
     .filter((slot) => findCompletionChanges(slot, scans))
@@ -52,9 +47,8 @@ async function creditExistingScans(
 async function attemptSync(
   scheduleId: string,
   attemptIndex: number,
-  context: InvocationContext,
+  { database, now, getCurrentTime }: InvocationContext,
 ): Promise<boolean> {
-  const { database, now } = context;
   // The schedule is read first: a later change to its site or zones also updates the schedule.
   const scheduleSnapshot = await database.schedules.doc(scheduleId).get();
   const schedule = scheduleSnapshot.data();
@@ -69,7 +63,8 @@ async function attemptSync(
   const slotQuery = database.slots
     .where('scheduleId', '==', scheduleId)
     .where('dueEnd', '>', min([startTime, ...plan.slots.map(({ dueStart }) => dueStart)]));
-  // An unchanged schedule has slots on a new day only after an interrupted call, which is a conflict.
+  // A new day of an unchanged schedule has no slots to query. If an interrupted call did leave
+  // some, creating them again fails with ALREADY_EXISTS, and the next attempt queries.
   const expectsStoredSlots = schedule.unappliedChangeAt !== null || attemptIndex > 0;
   const slotSnapshots = expectsStoredSlots ? (await slotQuery.get()).docs : [];
   const storedSlots = slotSnapshots.map((snapshot) => snapshot.data());
@@ -88,7 +83,8 @@ async function attemptSync(
   }
   if (!(await commitSlotWrites(database, scheduleSnapshot, slotWrites))) return false;
 
-  await creditExistingScans(plan.slots, context);
+  const canHaveScans = startTime.getTime() <= getCurrentTime().getTime() + MAX_CLOCK_LEAD_MS;
+  if (canHaveScans) await creditExistingScans(database, plan.slots);
   if (slotWrites.length > 0) await incrementSiteRevision(database, site);
   const writeResult = await catchWriteConflict(
     scheduleSnapshot.ref.update(
