@@ -76,6 +76,15 @@ describe('a backlog', () => {
     expect(listRequests(phone).map((tokens) => tokens.length)).toEqual([100, 100, 50]);
   });
 
+  test('restarts from one scan after a failed request, and grows again', async () => {
+    const phone = await createBacklog(range(100).map(String));
+    phone.callFunction.mockRejectedValueOnce(createCallError('deadline-exceeded'));
+
+    await phone.reconnect();
+
+    expect(listRequests(phone).map((tokens) => tokens.length)).toEqual([100, 1, 4, 16, 64, 15]);
+  });
+
   test('gets a verdict for each scan', async () => {
     const phone = await createBacklog(['first', 'old', 'last']);
     phone.callFunction = createFakeServer(({ tokenScanned }) =>

@@ -1,14 +1,17 @@
 import { MAX_SCANS_PER_REQUEST } from '@tidystamp/domain';
-import { chunk, differenceBy, partition } from 'es-toolkit/array';
+import { differenceBy, partition } from 'es-toolkit/array';
 import type { CancelTimer, Clock } from './clock';
 import type { UploadItem } from './uploadItems';
 
 const INITIAL_BACKOFF_MS = 2_000;
 const MAX_BACKOFF_MS = 120_000;
+const BATCH_GROWTH_FACTOR = 4;
 
 type ItemKind = UploadItem['kind'];
 /** The items of one request: an issue, or one or more scans. */
 type Batch = UploadItem[];
+
+const MAX_BATCH_SIZES: Record<ItemKind, number> = { scan: MAX_SCANS_PER_REQUEST, issue: 1 };
 
 interface SchedulerDependencies {
   clock: Clock;
@@ -35,7 +38,8 @@ export function createUploadScheduler({
   canUpload,
   uploadBatch,
 }: SchedulerDependencies): UploadScheduler {
-  const dueBatches: Record<ItemKind, Batch[]> = { scan: [], issue: [] };
+  const dueItems: Record<ItemKind, UploadItem[]> = { scan: [], issue: [] };
+  let batchSizes = { ...MAX_BATCH_SIZES };
   const activeUploads = new Map<ItemKind, { batch: Batch; completion: Promise<void> }>();
   const backoffsByItemId = new Map<string, { delayMs: number; cancelTimer: CancelTimer }>();
 
@@ -49,11 +53,12 @@ export function createUploadScheduler({
   async function runUpload(kind: ItemKind, batch: Batch): Promise<void> {
     if (await uploadBatch(batch)) {
       for (const { id } of batch) backoffsByItemId.delete(id);
-    } else if (batch.length > 1) {
-      // One scan can fail a whole request, so each is attempted alone before any backoff.
-      dueBatches[kind].unshift(...chunk(batch, 1));
+      batchSizes[kind] = Math.min(BATCH_GROWTH_FACTOR * batchSizes[kind], MAX_BATCH_SIZES[kind]);
     } else {
-      batch.forEach(scheduleRetry);
+      // One scan can fail a whole request, so only an item that failed alone gets a backoff.
+      batchSizes[kind] = 1;
+      if (batch.length > 1) dueItems[kind].unshift(...batch);
+      else batch.forEach(scheduleRetry);
     }
     activeUploads.delete(kind);
     startDueUploads();
@@ -61,8 +66,8 @@ export function createUploadScheduler({
 
   function startNextUpload(kind: ItemKind): void {
     if (activeUploads.has(kind)) return;
-    const batch = dueBatches[kind].shift();
-    if (batch) activeUploads.set(kind, { batch, completion: runUpload(kind, batch) });
+    const batch = dueItems[kind].splice(0, batchSizes[kind]);
+    if (batch.length > 0) activeUploads.set(kind, { batch, completion: runUpload(kind, batch) });
   }
 
   function startDueUploads(): void {
@@ -72,7 +77,7 @@ export function createUploadScheduler({
   }
 
   function enqueueItem(item: UploadItem): void {
-    dueBatches[item.kind].push([item]);
+    dueItems[item.kind].push(item);
     startDueUploads();
   }
 
@@ -81,9 +86,8 @@ export function createUploadScheduler({
     backoffsByItemId.clear();
     const activeItems = [...activeUploads.values()].flatMap(({ batch }) => batch);
     const idleItems = differenceBy(items, activeItems, ({ id }) => id);
-    const [scans, issues] = partition(idleItems, ({ kind }) => kind === 'scan');
-    dueBatches.scan = chunk(scans, MAX_SCANS_PER_REQUEST);
-    dueBatches.issue = chunk(issues, 1);
+    [dueItems.scan, dueItems.issue] = partition(idleItems, ({ kind }) => kind === 'scan');
+    batchSizes = { ...MAX_BATCH_SIZES };
     startDueUploads();
   }
 
