@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reportError } from '@tidystamp/client';
 import { Storage } from 'expo-sqlite/kv-store';
 import { isItemKey } from '../services/uploads/itemStorage';
 import type { KeyValueStorage } from './deviceAdapters';
@@ -15,7 +16,8 @@ async function migrateItems(): Promise<void> {
 /** SQLite, because Android's AsyncStorage deletes its database when a full phone cannot open it. */
 export const phoneUploadStorage: KeyValueStorage = {
   async getAllKeys() {
-    await migrateItems();
+    // The next launch repeats a failed migration, which must not withhold the items in SQLite.
+    await migrateItems().catch(reportError);
     return Storage.getAllKeys();
   },
   multiGet: (keys) => Storage.multiGet(keys),
