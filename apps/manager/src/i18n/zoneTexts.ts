@@ -62,7 +62,7 @@ export const zoneTexts = defineTranslations({
       errors: {
         multiple_columns: 'This line has several columns. Copy only the names.',
         multiple_names: 'Put each zone on a line of its own.',
-        heading: 'This looks like a heading, not a zone.',
+        heading: 'This looks like a heading. Leave out titles and headings.',
         too_long: `Use at most ${LIMITS.nameLength} characters.`,
         already_exists: 'This site already has this zone.',
         duplicate: 'This name is repeated in the list.',
@@ -129,7 +129,7 @@ export const zoneTexts = defineTranslations({
       errors: {
         multiple_columns: 'Esta línea tiene varias columnas. Copia solo los nombres.',
         multiple_names: 'Escribe cada zona en su propia línea.',
-        heading: 'Esto parece un título, no una zona.',
+        heading: 'Parece un encabezado. Quita los títulos y encabezados.',
         too_long: `Usa como máximo ${LIMITS.nameLength} caracteres.`,
         already_exists: 'Este sitio ya tiene esta zona.',
         duplicate: 'Este nombre se repite en la lista.',
