@@ -9,3 +9,7 @@ test('names sort with numbers in numeric order', () => {
 test('initials keep a surrogate pair whole', () => {
   expect(getInitials('🚻 rosa ortega')).toBe('🚻R');
 });
+
+test('initials skip the particles of a Spanish name', () => {
+  expect(getInitials('María de los Ángeles')).toBe('MÁ');
+});

@@ -22,6 +22,7 @@ export const lightPalette = {
 
   // The colors below are the same in both themes.
   chartDone: '#14A378',
+  chartDue: '#E39A2D',
   chartMissed: '#E0483B',
   brand: '#0B4550',
   brandTrack: '#2D616A',

@@ -47,7 +47,7 @@ export const validationTexts = defineTranslations<Record<ValidationCode, string>
     window_end_before_start:
       'El fin debe ser después del inicio. Para un turno de noche, activa "Termina al día siguiente".',
     window_too_long: 'Son más de 24 horas. Desactiva "Termina al día siguiente" o termina antes.',
-    interval_out_of_range: `Repite cada ${LIMITS.minIntervalMinutes} a ${LIMITS.maxIntervalMinutes} minutos.`,
+    interval_out_of_range: `Elige entre ${LIMITS.minIntervalMinutes} y ${LIMITS.maxIntervalMinutes} minutos.`,
     grace_out_of_range: `Usa una tolerancia de 0 a ${LIMITS.maxGraceMinutes} minutos.`,
     grace_exceeds_interval: 'La tolerancia no puede ser mayor que el tiempo entre limpiezas.',
     too_many_photos: `Agrega ${LIMITS.photosPerIssue} fotos como máximo.`,

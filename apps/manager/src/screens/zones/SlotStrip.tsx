@@ -10,7 +10,7 @@ const MAX_SLOTS_WITH_GAPS = 48;
 
 const DENSE_CELL_COLORS: Record<SlotPhase, ColorName> = {
   done: 'chartDone',
-  due: 'due',
+  due: 'chartDue',
   missed: 'chartMissed',
   upcoming: 'neutralTint',
 };
