@@ -41,7 +41,7 @@ for (const language of LANGUAGES) {
     await page.getByRole('button', { name: t('sites.timeZone') }).click();
     await page.getByRole('dialog').getByRole('textbox').fill('mexico');
     await captureState(page, 'site-form-time-zones');
-    await page.getByRole('radio', { name: /^Mexico City/ }).click();
+    await page.getByRole('radio', { name: /^(Mexico City|Ciudad de México)/ }).click();
     await page.getByLabel(t('sites.name')).fill('Gym North');
     await pressButton(page, 'sites.saveSite');
     await getVisibleText(page, t('sites.statuses.unscheduled')).waitFor();

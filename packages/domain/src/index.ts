@@ -18,4 +18,5 @@ export * from './text/names';
 export * from './text/normalization';
 export * from './time/formatting';
 export * from './time/localDates';
+export * from './time/timeZoneCities';
 export * from './time/timeZones';

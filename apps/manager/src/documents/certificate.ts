@@ -68,7 +68,9 @@ function buildHeader(context: CertificateContext, partTitle: string): string {
   const { organizationName, site, range, createdAt, language, t } = context;
   const buildDetail = (title: string, value: string, caption = ''): string =>
     `<div>${buildCaption(title)}<b>${escapeMarkup(value)}</b>${buildCaption(caption)}</div>`;
-  const cityTime = t('reports.documents.cityTime', { city: getTimeZoneCity(site.timeZone) });
+  const cityTime = t('reports.documents.cityTime', {
+    city: getTimeZoneCity(site.timeZone, language),
+  });
 
   return `<header>
 <div>

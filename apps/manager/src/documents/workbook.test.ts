@@ -27,7 +27,7 @@ test('is in Spanish when that is the report language', async () => {
   const bytes = await buildWorkbookBytes([buildReportScan(AFTERNOON)], 'es');
 
   expect(await readWorkbookRows(bytes)).toEqual([
-    ['Fecha', 'Hora (New York)', 'Zona', 'Miembro del equipo', 'Método', 'Válido'],
+    ['Fecha', 'Hora (Nueva York)', 'Zona', 'Miembro del equipo', 'Método', 'Válido'],
     ['2027-01-04', '14:41:03', 'Lobby', 'Rosa Ortega', 'QR', 'Sí'],
   ]);
 });

@@ -49,7 +49,14 @@ function buildHeaderRow(
   sharedStrings: SharedStrings,
 ): string {
   const { date, time, zone, member, method, valid } = documentTexts[language].columns;
-  const titles = [date, `${time} (${getTimeZoneCity(timeZone)})`, zone, member, method, valid];
+  const titles = [
+    date,
+    `${time} (${getTimeZoneCity(timeZone, language)})`,
+    zone,
+    member,
+    method,
+    valid,
+  ];
   const cells = titles.map((title, index) =>
     buildTextCell(`${COLUMN_LETTERS[index]}1`, title, sharedStrings, CELL_STYLES.header),
   );

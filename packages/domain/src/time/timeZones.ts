@@ -85,8 +85,3 @@ export function isTimeZone(timeZone: string): boolean {
     return false;
   }
 }
-
-/** "America/New_York" becomes "New York". */
-export function getTimeZoneCity(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
-}

@@ -53,7 +53,7 @@ export function SchedulePreview({ timing, site, isNewSchedule }: SchedulePreview
       hasEnded: slotWindow.dueEnd <= now,
     }));
   const notes = compact([
-    t('schedules.preview.timeZone', { city: getTimeZoneCity(site.timeZone) }),
+    t('schedules.preview.timeZone', { city: getTimeZoneCity(site.timeZone, language) }),
     previewDate > today &&
       t(`schedules.preview.${site.closedDates.includes(today) ? 'closedNote' : 'dayOffNote'}`),
     badges[0]?.hasEnded && t(`schedules.preview.${isNewSchedule ? 'pastNote' : 'editNote'}`),

@@ -6,6 +6,7 @@ import {
   TextField,
   useDiscardGuard,
   useFormSubmission,
+  useLanguage,
   useSchemaForm,
 } from '@tidystamp/ui';
 import { randomUUID } from 'expo-crypto';
@@ -40,11 +41,12 @@ export function SiteFormScreen({ route }: StackScreenProps<'SiteForm'>): ReactNo
 
 function SiteForm({ site }: { site: Site | undefined }): ReactNode {
   const { t } = useTranslation('manager');
+  const language = useLanguage();
   const saveSite = useCallable('saveSite');
   const initialTimeZone = site?.timeZone ?? getDeviceTimeZone();
   const timeZoneOptions = useMemo(
-    () => listTimeZoneOptions([initialTimeZone, getDeviceTimeZone()]),
-    [initialTimeZone],
+    () => listTimeZoneOptions([initialTimeZone, getDeviceTimeZone()], language),
+    [initialTimeZone, language],
   );
   const form = useSchemaForm(requestSchemas.saveSite, () => ({
     siteId: site?.id ?? randomUUID(),

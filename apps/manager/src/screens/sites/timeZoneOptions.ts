@@ -1,4 +1,4 @@
-import { getSearchKey, getTimeZoneCity } from '@tidystamp/domain';
+import { getSearchKey, getTimeZoneCity, type Language } from '@tidystamp/domain';
 import type { Option } from '@tidystamp/ui';
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
 import { compact, uniqBy } from 'es-toolkit/array';
@@ -7,14 +7,12 @@ const MAX_LISTED_CITY_COUNT = 2;
 
 /** The database names places in English only. */
 const SPANISH_KEYWORDS: Record<string, string> = {
-  'America/Havana': 'La Habana',
-  'America/Mexico_City': 'Ciudad de México CDMX',
-  'America/New_York': 'Nueva York',
+  'America/Mexico_City': 'CDMX',
   'Atlantic/Canary': 'Islas Canarias',
-  'Europe/London': 'Londres Reino Unido',
   BR: 'Brasil',
   DO: 'República Dominicana',
   ES: 'España',
+  GB: 'Reino Unido',
   US: 'Estados Unidos',
 };
 
@@ -25,11 +23,15 @@ function formatUtcOffset(offsetMinutes: number): string {
   return `UTC${offsetMinutes < 0 ? '−' : '+'}${hours}${minutes > 0 ? `:${minutes}` : ''}`;
 }
 
-function buildOption(timeZone: string, entry: RawTimeZone | undefined): Option<string> {
-  const option = { value: timeZone, label: getTimeZoneCity(timeZone) };
+function buildOption(
+  timeZone: string,
+  entry: RawTimeZone | undefined,
+  language: Language,
+): Option<string> {
+  const option = { value: timeZone, label: getTimeZoneCity(timeZone, language) };
   if (!entry) return option;
   const otherCities = entry.mainCities
-    .filter((city) => getSearchKey(city) !== getSearchKey(option.label))
+    .filter((city) => getSearchKey(city) !== getSearchKey(getTimeZoneCity(timeZone, 'en')))
     .slice(0, MAX_LISTED_CITY_COUNT)
     .join(', ');
   return {
@@ -41,6 +43,7 @@ function buildOption(timeZone: string, entry: RawTimeZone | undefined): Option<s
       entry.abbreviation,
       ...entry.mainCities,
       ...entry.group,
+      getTimeZoneCity(timeZone, 'es'),
       SPANISH_KEYWORDS[entry.name],
       SPANISH_KEYWORDS[entry.countryCode],
     ].join(' '),
@@ -51,14 +54,18 @@ function buildOption(timeZone: string, entry: RawTimeZone | undefined): Option<s
  * `pinnedTimeZones`, then the rest from west to east. A pinned one is offered under its own name
  * even when the database lists it only as an alias, as it does America/Detroit, or not at all.
  */
-export function listTimeZoneOptions(pinnedTimeZones: string[]): Option<string>[] {
+export function listTimeZoneOptions(
+  pinnedTimeZones: string[],
+  language: Language,
+): Option<string>[] {
   const pinnedOptions = pinnedTimeZones.map((timeZone) =>
     buildOption(
       timeZone,
       rawTimeZones.find(({ name }) => name === timeZone) ??
         rawTimeZones.find(({ group }) => group.includes(timeZone)),
+      language,
     ),
   );
-  const allOptions = rawTimeZones.map((entry) => buildOption(entry.name, entry));
+  const allOptions = rawTimeZones.map((entry) => buildOption(entry.name, entry, language));
   return uniqBy([...pinnedOptions, ...allOptions], (option) => option.value);
 }
