@@ -9,7 +9,7 @@ import type { Subscription } from '../../services/subscription';
 
 interface LiveQueryOptions<Data, Selected> extends Pick<
   UseQueryOptions<Data, Error, Selected>,
-  'queryKey' | 'enabled' | 'meta' | 'placeholderData' | 'select'
+  'queryKey' | 'enabled' | 'meta' | 'placeholderData' | 'select' | 'subscribed'
 > {
   createSubscription: () => Subscription<Data>;
 }

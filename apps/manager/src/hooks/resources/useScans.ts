@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Scan, Slot } from '@tidystamp/domain';
 import { findRapidScanIds } from '@tidystamp/domain/scanMarkers';
@@ -18,6 +19,8 @@ export function useLatestReceivedScans(): UseQueryResult<Scan[]> {
   return useLiveQuery({
     queryKey: ['scans', 'latest'],
     createSubscription: () => subscribeToReceivedScans(scope, {}, LATEST_SCAN_LIMIT),
+    // The listener reads every scan of the organization, so it stops while the screen is covered.
+    subscribed: useIsFocused(),
   });
 }
 
