@@ -40,10 +40,19 @@ function buildSiteFilters(
   scope: DataScope,
   { collectionName, siteId }: RecordQuery<CollectionName>,
 ): QueryConstraint[][] {
-  if (siteId) return [[where('siteId', '==', siteId)]];
+  const isMemberQuery = collectionName === 'members';
+  if (siteId) {
+    return [
+      [
+        isMemberQuery
+          ? where('siteIds', 'array-contains-any', [siteId])
+          : where('siteId', '==', siteId),
+      ],
+    ];
+  }
   if (scope.siteIds === null) return [[]];
   return chunk(scope.siteIds, MAX_FILTER_VALUES).map((siteIds) => [
-    collectionName === 'members'
+    isMemberQuery
       ? where('siteIds', 'array-contains-any', siteIds)
       : where('siteId', 'in', siteIds),
   ]);

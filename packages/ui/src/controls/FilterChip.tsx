@@ -11,6 +11,7 @@ interface FilterChipProps {
   allLabel: string;
   options: Option<string>[];
   value: string | null;
+  onOpen?: () => void;
   onChange: (value: string | null) => void;
 }
 
@@ -19,6 +20,7 @@ export function FilterChip({
   allLabel,
   options,
   value,
+  onOpen,
   onChange,
 }: FilterChipProps): ReactNode {
   const sheet = useDisclosure();
@@ -29,7 +31,10 @@ export function FilterChip({
         label={options.find((option) => option.value === value)?.label ?? allLabel}
         isSelected={value !== null}
         trailingIcon={ChevronDown}
-        onPress={sheet.onOpen}
+        onPress={() => {
+          sheet.onOpen();
+          onOpen?.();
+        }}
       />
       <OptionSheet<string | null>
         {...sheet}

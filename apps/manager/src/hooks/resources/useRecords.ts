@@ -18,6 +18,7 @@ function useNamedRecords<Name extends 'sites' | 'zones' | 'members', Selected>(
   collectionName: Name,
   siteId: string | null,
   select: (records: RecordsByCollection[Name][]) => Selected,
+  { enabled = true } = {},
 ): UseQueryResult<Selected> {
   const { scope } = useAccount();
   return useLiveQuery({
@@ -25,6 +26,7 @@ function useNamedRecords<Name extends 'sites' | 'zones' | 'members', Selected>(
     createSubscription: () =>
       mapSubscription(subscribeToRecords(scope, { collectionName, siteId }), sortByName),
     select,
+    enabled,
     meta: collectionName === 'sites' ? { persistence: 'essential' } : undefined,
   });
 }
@@ -61,8 +63,12 @@ export function useZone(siteId: string, zoneId: string): UseQueryResult<Zone | u
   return useNamedRecords('zones', siteId, (zones) => zones.find((zone) => zone.id === zoneId));
 }
 
-export function useMembers(): UseQueryResult<Member[]> {
-  return useNamedRecords('members', null, selectAll);
+export function useMembers(options?: { enabled: boolean }): UseQueryResult<Member[]> {
+  return useNamedRecords('members', null, selectAll, options);
+}
+
+export function useSiteMembers(siteId: string): UseQueryResult<Member[]> {
+  return useNamedRecords('members', siteId, selectAll);
 }
 
 export function useMember(memberId: string): UseQueryResult<Member | undefined> {

@@ -9,11 +9,15 @@ import {
 } from '@tidystamp/ui';
 import { partition } from 'es-toolkit/array';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateRangeSheet } from '../../components/DateRangeSheet';
 import { FilterBar } from '../../components/FilterBar';
-import { useMembers, useZonesIncludingArchived } from '../../hooks/resources/useRecords';
+import {
+  useMembers,
+  useSiteMembers,
+  useZonesIncludingArchived,
+} from '../../hooks/resources/useRecords';
 
 export interface LogFilter {
   zoneId: string | null;
@@ -37,7 +41,9 @@ export function LogFilterBar({ site, filter, onChange }: LogFilterBarProps): Rea
   const language = useLanguage();
   const dateSheet = useDisclosure();
   const zones = useZonesIncludingArchived(site.id).data ?? [];
-  const members = useMembers().data ?? [];
+  const [hasOpenedMemberFilter, setHasOpenedMemberFilter] = useState(false);
+  const siteMembers = useSiteMembers(site.id).data ?? [];
+  const members = useMembers({ enabled: hasOpenedMemberFilter }).data ?? siteMembers;
 
   const zoneOptions = zones.map((zone) => ({
     value: zone.id,
@@ -65,6 +71,7 @@ export function LogFilterBar({ site, filter, onChange }: LogFilterBarProps): Rea
         allLabel={t('scans.everyone')}
         options={moveGroupedOptionsLast(memberOptions)}
         value={filter.memberId}
+        onOpen={() => setHasOpenedMemberFilter(true)}
         onChange={(memberId) => onChange({ ...filter, memberId })}
       />
       <Chip

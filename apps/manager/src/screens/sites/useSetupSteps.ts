@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Site, Zone } from '@tidystamp/domain';
-import { useMembers } from '../../hooks/resources/useRecords';
+import { useSiteMembers } from '../../hooks/resources/useRecords';
 import { useSchedules } from '../../hooks/resources/useSchedules';
 import { useSetupFlags } from '../../hooks/resources/useSetupFlags';
 import { useOnlineAction } from '../../hooks/useConnection';
@@ -16,7 +16,7 @@ export function useSetupSteps(site: Site, zones: Zone[]): SetupStep[] | undefine
   const navigation = useNavigation();
   const requireOnline = useOnlineAction();
   const { hasSharedLabels = false } = useSetupFlags(site.id);
-  const members = useMembers().data;
+  const members = useSiteMembers(site.id).data;
   const schedules = useSchedules(site.id).data;
   if (!members || !schedules) return undefined;
 
@@ -35,9 +35,7 @@ export function useSetupSteps(site: Site, zones: Zone[]): SetupStep[] | undefine
     },
     {
       name: 'cleaner',
-      isDone: members.some(
-        ({ siteIds, status }) => siteIds.includes(site.id) && status !== 'disabled',
-      ),
+      isDone: members.some(({ status }) => status !== 'disabled'),
       onPress: requireOnline(() => navigation.navigate('MemberForm', params)).onPress,
     },
     { name: 'schedule', isDone: schedules.length > 0, onPress: hasZones ? addSchedule : addZones },
