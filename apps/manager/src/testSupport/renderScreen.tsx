@@ -27,11 +27,17 @@ const manager = {
   alertsReadAt: null,
 };
 
-/** Answers each query with all `records` of its collection, or fails it when they are an Error. */
+/**
+ * Answers each query with the `records` of its collection, or fails it when they are an Error.
+ * The only filter that it applies is a member's site.
+ */
 function stubQueries(records) {
-  const loadRecords = async (collectionName) => {
+  const loadRecords = async (collectionName, siteId) => {
     if (records[collectionName] instanceof Error) throw records[collectionName];
-    return records[collectionName] ?? [];
+    const items = records[collectionName] ?? [];
+    return collectionName === 'members' && siteId
+      ? items.filter(({ siteIds }) => siteIds.includes(siteId))
+      : items;
   };
   const createSubscription = (promise) => (onData, onError) => {
     promise.then(onData, onError);
@@ -40,8 +46,8 @@ function stubQueries(records) {
   const implementations = {
     fetchRecords: (_scope, { collectionName }) => loadRecords(collectionName),
     countRecords: async (_scope, { collectionName }) => (await loadRecords(collectionName)).length,
-    subscribeToRecords: (_scope, { collectionName }) =>
-      createSubscription(loadRecords(collectionName)),
+    subscribeToRecords: (_scope, { collectionName, siteId }) =>
+      createSubscription(loadRecords(collectionName, siteId)),
     subscribeToRecord: (_app, collectionName, recordId) =>
       createSubscription(
         loadRecords(collectionName).then(
